@@ -1,0 +1,34 @@
+// The bundled guideline figures and the fixed limits of the measurement. docs/rules.md gives each one's basis.
+
+/** What Settings can change. A session copies these at Start. */
+export const DEFAULT_TARGETS = {
+  ccfMet: 0.8,
+  ccfCaution: 0.6,
+  rateMin: 100,
+  rateMax: 120,
+  epiMinSec: 180,
+  epiMaxSec: 300,
+  cycleSec: 120,
+  rotateSec: 120,
+  pauseThresholdMs: 2000,
+  preShockMaxSec: 10,
+  defaultJoules: 200,
+};
+
+export const PAUSE_MET_MS = 10_000;
+export const PAUSE_CAUTION_MS = 20_000;
+export const FIRST_SHOCK_MS = 120_000;
+export const FIRST_EPI_MS = 300_000;
+export const LEADER_MS = 60_000;
+export const RATE_MARGIN = 10;
+
+export const BOUNCE_MS = 200;
+export const COMPRESSION_MS = 600;
+export const RATE_WINDOW_MS = 15_000;
+export const UNBROKEN_GAP_MS = 1000;
+
+export const DOUBLE_LOG_MS = 1000;
+export const UNDO_MS = 5000;
+export const LONG_ABSENCE_MS = 30 * 60_000;
+export const SESSION_LIMIT_MS = 4 * 3_600_000;
+export const LABEL_LIMIT = 40;

@@ -1,0 +1,35 @@
+// The values that a session's log may hold, in the order that they are shown.
+
+export const SCENARIOS = ['VF_PVT', 'PEA_ASYS'];
+export const GROUPS = ['ADULT', 'PAEDS'];
+
+export const GRID_EVENTS = ['LEADER', 'COACH', 'SHOCK', 'EPI', 'CHECK', 'SWITCH', 'HT', 'AMIO', 'LIDO'];
+export const PHASE_EVENTS = ['ROSC', 'REARREST'];
+export const RHYTHMS = ['VF', 'PVT', 'PEA', 'ASYSTOLE', 'ORGANISED', 'ROSC'];
+
+export const CAUSES = [
+  'HYPOXIA',
+  'HYPOVOLAEMIA',
+  'METABOLIC',
+  'HYPOTHERMIA',
+  'THROMBOSIS',
+  'TENSION_PNEUMOTHORAX',
+  'TAMPONADE',
+  'TOXINS',
+];
+export const CAUSE_STATES = ['NOT_CONSIDERED', 'CONSIDERED', 'TREATED'];
+
+export const CHECKLIST = [
+  'AIRWAY',
+  'SPO2',
+  'ETCO2',
+  'BLOOD_PRESSURE',
+  'ECG',
+  'GLUCOSE',
+  'TEMPERATURE',
+  'CAUSE_REVIEW',
+  'DISPOSITION',
+];
+
+export const LEVELS = ['CRITICAL', 'CAUTION', 'MET'];
+export const END_REASONS = ['FACILITATOR', 'LIMIT', 'LIMIT_WHILE_AWAY', 'LAST_ACTIVITY'];

@@ -1,0 +1,36 @@
+// A figure against its targets. The colours on Live and the flags on the scorecard both come from here.
+import { RATE_MARGIN } from '../constants/guidelines.js';
+
+export function gradeCcf(ccf, { ccfMet, ccfCaution }) {
+  if (ccf === null) return null;
+  if (ccf >= ccfMet) return 'MET';
+  return ccf >= ccfCaution ? 'CAUTION' : 'CRITICAL';
+}
+
+export function gradeDuration(ms, metMs, cautionMs) {
+  if (ms <= metMs) return 'MET';
+  return ms <= cautionMs ? 'CAUTION' : 'CRITICAL';
+}
+
+export const gradePreShock = (ms, { preShockMaxSec }) =>
+  ms === null ? null : gradeDuration(ms, preShockMaxSec * 1000, preShockMaxSec * 2000);
+
+/** The live tile's three colours. */
+export function gradeLiveRate(rate, { rateMin, rateMax }) {
+  if (rate === null) return null;
+  const outsideBy = Math.max(rateMin - rate, rate - rateMax);
+  if (outsideBy <= 0) return 'MET';
+  return outsideBy <= RATE_MARGIN ? 'CAUTION' : 'CRITICAL';
+}
+
+/** On the scorecard a rate out of band is a Caution, however far out. */
+export function gradeMeanRate(rate, settings) {
+  const level = gradeLiveRate(rate, settings);
+  return level === 'CRITICAL' ? 'CAUTION' : level;
+}
+
+export function gradeEpiGap(ms, { epiMinSec, epiMaxSec }) {
+  if (ms === null) return null;
+  if (ms < epiMinSec * 1000) return 'CAUTION';
+  return ms > epiMaxSec * 1000 ? 'CRITICAL' : 'MET';
+}

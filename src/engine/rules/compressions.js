@@ -1,0 +1,83 @@
+// Rules on the quality of compressions.
+import { PAUSE_CAUTION_MS, PAUSE_MET_MS } from '../../constants/guidelines.js';
+import { clock, counted, percent, seconds, targetPercent } from '../../i18n/figures.js';
+import { gradeCcf, gradeDuration, gradeMeanRate } from '../grades.js';
+import { lengthOf, overlap, sum } from '../sorted.js';
+import { fractionOf } from '../track.js';
+import { interruptionNote, notAssessed } from './shared.js';
+
+const NO_TAPS = 'No compressions were tapped.';
+
+export const ccf = {
+  id: 'CCF',
+  title: 'Compression fraction',
+  basis: 'AHA: at least 60 %, with 80 % as its consensus target',
+  targets: ['ccfMet', 'ccfCaution'],
+  judge({ settings, interruptions }, { ccf: value, activeMs, pauseMs, pausesByLength, firstTapMs }) {
+    if (value === null)
+      return notAssessed(firstTapMs === null ? NO_TAPS : 'No time passed after the first tap.');
+    const note = interruptionNote(
+      sum(pausesByLength, (pause) => overlap(interruptions, pause)),
+      (awayMs) => {
+        const without = fractionOf(activeMs, pauseMs - awayMs);
+        return without === null ? 'nothing was measured' : `${percent(without, settings)} %`;
+      },
+    );
+    return {
+      level: gradeCcf(value, settings),
+      detail:
+        `CCF ${percent(value, settings)} %: ${clock(activeMs)} compressing and ${clock(pauseMs)} paused. ` +
+        `Target at least ${targetPercent(settings.ccfMet)} %; under ${targetPercent(settings.ccfCaution)} % ` +
+        `is critical.${note}`,
+      moments: pausesByLength,
+    };
+  },
+};
+
+export const rate = {
+  id: 'RATE',
+  title: 'Compression rate',
+  basis: 'AHA, ERC: 100–120/min',
+  targets: ['rateMin', 'rateMax'],
+  judge({ settings }, { meanRate, rateStretches, firstTapMs }) {
+    if (meanRate === null)
+      return notAssessed(firstTapMs === null ? NO_TAPS : 'Too few taps to measure a rate.');
+    const level = gradeMeanRate(meanRate, settings);
+    const verdict = level === 'MET' ? '' : `, too ${meanRate < settings.rateMin ? 'slow' : 'fast'}`;
+    const outside = rateStretches.filter((stretch) => gradeMeanRate(stretch.rate, settings) !== 'MET');
+    const outsideMs = sum(outside, lengthOf);
+    const spread = outsideMs < 1000 ? '' : ` Outside the band for about ${clock(outsideMs)} of compressions.`;
+    return {
+      level,
+      detail: `Mean rate ${meanRate}/min${verdict}; target ${settings.rateMin}–${settings.rateMax}/min.${spread}`,
+      moments: outside.length > 0 ? outside : rateStretches,
+    };
+  },
+};
+
+export const longestPause = {
+  id: 'LONGEST_PAUSE',
+  title: 'Longest pause',
+  basis: 'AHA: keep pauses within 10 s. The 20 s step is this app’s own',
+  targets: [],
+  judge({ settings, interruptions }, { pausesByLength, firstTapMs }) {
+    if (firstTapMs === null) return notAssessed(NO_TAPS);
+    const target = `Target ${PAUSE_MET_MS / 1000} s or less; over ${PAUSE_CAUTION_MS / 1000} s is critical.`;
+    const [longest] = pausesByLength;
+    if (!longest) {
+      const detail = `No gap between compressions was over ${settings.pauseThresholdMs / 1000} s. ${target}`;
+      return { level: 'MET', detail, moments: [] };
+    }
+    const tooLong = pausesByLength.filter((pause) => lengthOf(pause) > PAUSE_MET_MS);
+    const others = tooLong.length > 1 ? ` ${counted(tooLong.length, 'pause')} ran over the target.` : '';
+    const note = interruptionNote(overlap(interruptions, longest), () => {
+      const lengths = pausesByLength.map((pause) => lengthOf(pause) - overlap(interruptions, pause));
+      return `the longest is ${seconds(Math.max(...lengths))}`;
+    });
+    return {
+      level: gradeDuration(lengthOf(longest), PAUSE_MET_MS, PAUSE_CAUTION_MS),
+      detail: `Hands off for ${seconds(lengthOf(longest))} from ${clock(longest.startMs)}. ${target}${others}${note}`,
+      moments: tooLong.length > 0 ? tooLong : [longest],
+    };
+  },
+};

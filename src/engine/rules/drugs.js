@@ -1,0 +1,105 @@
+// Rules on epinephrine and antiarrhythmics.
+import { FIRST_EPI_MS } from '../../constants/guidelines.js';
+import { clock, clockAgainst, counted } from '../../i18n/figures.js';
+import { TERMS } from '../../i18n/terms.js';
+import { ofType } from '../arrests.js';
+import { gradeEpiGap } from '../grades.js';
+import { lengthOf, overlap } from '../sorted.js';
+import { judgeDeadline, moment, notAssessed, stretchNote } from './shared.js';
+
+export const firstEpi = {
+  id: 'FIRST_EPI',
+  title: 'Time to first epinephrine',
+  basis: 'Get With The Guidelines–Resuscitation: within 5 min',
+  targets: [],
+  judge(session) {
+    if (session.scenario !== 'PEA_ASYS') return notAssessed('Applies to PEA/asystole scenarios only.');
+    return judgeDeadline(session, {
+      type: 'EPI',
+      limitMs: FIRST_EPI_MS,
+      missedLevel: 'CRITICAL',
+      done: 'First epinephrine',
+      notDone: 'No epinephrine was logged',
+    });
+  },
+};
+
+export const epiInterval = {
+  id: 'EPI_INTERVAL',
+  title: 'Epinephrine interval',
+  basis: 'AHA, ERC: every 3–5 min',
+  targets: ['epiMinSec', 'epiMaxSec'],
+  judge(session, { doses, openEpiGaps }) {
+    if (doses.length === 0) return notAssessed('No epinephrine was logged.');
+    const { settings } = session;
+    const maxMs = settings.epiMaxSec * 1000;
+    const target = `target every ${clock(settings.epiMinSec * 1000)}–${clock(maxMs)}.`;
+    const shown = (gap) => clockAgainst(lengthOf(gap), maxMs);
+    const grade = (gap) => gradeEpiGap(lengthOf(gap), settings);
+    const flag = (gap, what) => ({
+      level: grade(gap),
+      detail: `${what}; ${target}${stretchNote(session, gap, maxMs)}`,
+      moments: [gap],
+    });
+
+    const gaps = doses
+      .filter(({ gapMs }) => gapMs !== null)
+      .map(({ number, t, gapMs }) => ({ number, startMs: t - gapMs, endMs: t }));
+    const mistimed = gaps
+      .filter((gap) => grade(gap) !== 'MET')
+      .map((gap) => {
+        const fault = grade(gap) === 'CAUTION' ? 'early' : 'late';
+        return flag(
+          gap,
+          `Dose ${gap.number} at ${clock(gap.endMs)} was ${fault}, ${shown(gap)} after the last`,
+        );
+      });
+    const neverGiven = openEpiGaps
+      .filter((gap) => grade(gap) === 'CRITICAL')
+      .map((gap) =>
+        flag(gap, `No dose in the ${shown(gap)} from the one at ${clock(gap.startMs)} to ${gap.closedBy}`),
+      );
+    if (mistimed.length + neverGiven.length > 0) return [...mistimed, ...neverGiven];
+
+    if (gaps.length === 0) return notAssessed('No arrest had a second dose, and none was overdue.');
+    const interrupted = gaps.filter((gap) => overlap(session.interruptions, gap) > 0);
+    const notes = interrupted.map(
+      (gap) => ` Gap before dose ${gap.number}.${stretchNote(session, gap, maxMs)}`,
+    );
+    return {
+      level: 'MET',
+      detail:
+        `Doses at ${doses.map(({ t }) => clock(t)).join(', ')} were ${gaps.map(shown).join(', ')} apart; ` +
+        `${target}${notes.join('')}`,
+      moments: gaps,
+    };
+  },
+};
+
+export const antiarrhythmic = {
+  id: 'ANTIARRHYTHMIC',
+  title: 'Antiarrhythmic',
+  basis: 'AHA, ERC: amiodarone or lidocaine after the third shock',
+  targets: [],
+  judge({ events, endMs }, { shocks }) {
+    const third = shocks[2];
+    if (!third)
+      return notAssessed(`Applies from the third shock; ${counted(shocks.length, 'shock')} logged.`);
+    const given = ofType(events, 'AMIO', 'LIDO');
+    const named = ({ type, t }) => `${TERMS.event[type]} at ${clock(t)}`;
+    const inTime = given.find(({ t }) => t >= third.t);
+    if (inTime) {
+      return {
+        level: 'MET',
+        detail: `${named(inTime)} followed the third shock at ${clock(third.t)}.`,
+        moments: [{ startMs: third.t, endMs: inTime.t }],
+      };
+    }
+    const early = given.map((drug) => ` ${named(drug)} was given early, before that shock.`).join('');
+    return {
+      level: 'CAUTION',
+      detail: `No amiodarone or lidocaine after the third shock at ${clock(third.t)}.${early}`,
+      moments: [...given.map(({ t }) => moment(t)), { startMs: third.t, endMs }],
+    };
+  },
+};

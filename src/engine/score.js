@@ -1,0 +1,37 @@
+// Measures an ended session and runs every rule over it.
+import { DEFAULT_TARGETS } from '../constants/guidelines.js';
+import { LEVELS } from '../constants/vocabulary.js';
+import { measureSession } from './measures.js';
+import { RULES } from './rules/index.js';
+
+function resultsOf({ id, title, basis, targets, judge }, session, measures) {
+  const isLocal = targets.some((key) => session.settings[key] !== DEFAULT_TARGETS[key]);
+  return [judge(session, measures)].flat().map((result) => ({
+    ruleId: id,
+    title,
+    basis: isLocal ? `Local target, in place of the default (${basis})` : basis,
+    ...result,
+  }));
+}
+
+/** The measures, with `flags` (Critical first) and the rules that were `notAssessed`. */
+export function scoreSession(session) {
+  const measures = measureSession(session);
+  const results = RULES.flatMap((rule) => resultsOf(rule, session, measures));
+  const atLevel = (level) => results.filter((result) => result.level === level);
+  return { ...measures, flags: LEVELS.flatMap(atLevel), notAssessed: atLevel('NOT_ASSESSED') };
+}
+
+/** The part of a score that is stored at End and printed by the replay command. */
+export const summaryOf = ({ ccf, meanRate, activeMs, pauseMs, shocks, doses, flags, segments }) => ({
+  ccf,
+  meanRate,
+  activeMs,
+  pauseMs,
+  shockCount: shocks.length,
+  epiCount: doses.length,
+  flags: flags.map(({ ruleId, level, detail }) => ({ ruleId, level, detail })),
+  segments,
+});
+
+export const countLevel = (flags, level) => flags.filter((flag) => flag.level === level).length;

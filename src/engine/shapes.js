@@ -1,0 +1,75 @@
+// The shapes of a session's parts, for anything read from outside: stored records and replay files.
+import * as v from 'valibot';
+import { SESSION_LIMIT_MS } from '../constants/guidelines.js';
+import {
+  CAUSE_STATES,
+  CAUSES,
+  GRID_EVENTS,
+  GROUPS,
+  PHASE_EVENTS,
+  RHYTHMS,
+  SCENARIOS,
+} from '../constants/vocabulary.js';
+import { TARGET_ORDER, TARGET_RANGES, targetFaults, valueFault } from './targets.js';
+
+export const timeShape = v.pipe(
+  v.number(),
+  v.integer('must be whole milliseconds'),
+  v.minValue(0, 'must not be before Start'),
+  v.maxValue(SESSION_LIMIT_MS, 'is past the 4-hour limit'),
+);
+
+export const inTimeOrder = (timeOf) =>
+  v.check(
+    (list) => list.every((item, i) => i === 0 || timeOf(item) >= timeOf(list[i - 1])),
+    'must be in time order',
+  );
+
+export const scenarioShape = v.picklist(SCENARIOS);
+export const groupShape = v.picklist(GROUPS);
+
+const isJoules = (joules) => !valueFault('defaultJoules', joules);
+const eventShape = v.pipe(
+  v.object({
+    id: v.optional(v.union([v.number(), v.string()])),
+    t: timeShape,
+    type: v.picklist([...GRID_EVENTS, ...PHASE_EVENTS]),
+    payload: v.nullish(
+      v.object({
+        joules: v.optional(v.custom(isJoules, 'must be a whole number from 1 to 360')),
+        rhythm: v.optional(v.picklist(RHYTHMS)),
+        htCause: v.optional(v.picklist(CAUSES)),
+        htState: v.optional(v.picklist(CAUSE_STATES)),
+      }),
+      {},
+    ),
+  }),
+  v.check(
+    ({ type, payload }) => type !== 'HT' || !!(payload.htCause && payload.htState),
+    'needs htCause and htState',
+  ),
+);
+export const eventsShape = v.pipe(
+  v.array(eventShape),
+  inTimeOrder(({ t }) => t),
+);
+
+export const interruptionsShape = v.pipe(
+  v.array(v.object({ startMs: timeShape, endMs: timeShape })),
+  v.check(
+    (list) => list.every(({ startMs, endMs }, i) => startMs < endMs && startMs >= (list[i - 1]?.endMs ?? 0)),
+    'must each end after they start, in time order and without overlap',
+  ),
+);
+
+function explainTargets({ input }) {
+  const [[key, fault]] = Object.entries(targetFaults(input));
+  const { min, max, step } = TARGET_RANGES[key];
+  if (fault === 'order') return `${key} must be below ${TARGET_ORDER[key]}`;
+  return `${key} must be a number from ${min} to ${max} in steps of ${step}`;
+}
+
+export const targetsShape = v.pipe(
+  v.looseObject({}),
+  v.check((targets) => Object.keys(targetFaults(targets)).length === 0, explainTargets),
+);

@@ -1,0 +1,43 @@
+// The words for the values in constants/vocabulary.js, shared by the screens, the rules and the report.
+
+export const TERMS = {
+  scenario: { VF_PVT: 'VF/pVT', PEA_ASYS: 'PEA/asystole' },
+  group: { ADULT: 'Adult', PAEDS: 'Paediatric' },
+  event: {
+    LEADER: 'Leader assigned',
+    COACH: 'CPR coach assigned',
+    SHOCK: 'Shock',
+    EPI: 'Epinephrine',
+    CHECK: 'Pulse/rhythm check',
+    SWITCH: 'Compressor switch',
+    HT: 'Reversible causes',
+    AMIO: 'Amiodarone',
+    LIDO: 'Lidocaine',
+    ROSC: 'ROSC',
+    REARREST: 'Re-arrest',
+  },
+  rhythm: { VF: 'VF', PVT: 'pVT', PEA: 'PEA', ASYSTOLE: 'Asystole', ORGANISED: 'Organised', ROSC: 'ROSC' },
+  cause: {
+    HYPOXIA: 'Hypoxia',
+    HYPOVOLAEMIA: 'Hypovolaemia',
+    METABOLIC: 'Potassium/metabolic',
+    HYPOTHERMIA: 'Hypothermia',
+    THROMBOSIS: 'Thrombosis',
+    TENSION_PNEUMOTHORAX: 'Tension pneumothorax',
+    TAMPONADE: 'Tamponade',
+    TOXINS: 'Toxins',
+  },
+  causeState: { NOT_CONSIDERED: 'Not considered', CONSIDERED: 'Considered', TREATED: 'Treated' },
+  checklist: {
+    AIRWAY: 'Airway secured',
+    SPO2: 'SpO₂ 92–98\u00a0%',
+    ETCO2: 'ETCO₂ monitored',
+    BLOOD_PRESSURE: 'BP/MAP target',
+    ECG: '12-lead ECG',
+    GLUCOSE: 'Glucose',
+    TEMPERATURE: 'Temperature management plan',
+    CAUSE_REVIEW: 'Cause review',
+    DISPOSITION: 'Disposition',
+  },
+  level: { CRITICAL: 'Critical', CAUTION: 'Caution', MET: 'Met', NOT_ASSESSED: 'Not assessed' },
+};
