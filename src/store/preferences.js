@@ -1,0 +1,27 @@
+// The settings, and whether the disclaimer has been accepted for this version of the app.
+import { createStore } from 'zustand/vanilla';
+import { DEFAULT_TARGETS } from '../constants/guidelines.js';
+
+export const DEFAULT_SETTINGS = { ...DEFAULT_TARGETS, haptics: true };
+
+export function createPreferences({ archive, clock, appVersion }) {
+  return createStore((set, get) => ({
+    settings: { ...DEFAULT_SETTINGS, disclaimerAcceptedAt: null, disclaimerVersion: null },
+
+    hasAccepted: () => get().settings.disclaimerVersion === appVersion,
+
+    /** The targets that a new session copies. */
+    targets: () => Object.fromEntries(Object.keys(DEFAULT_TARGETS).map((key) => [key, get().settings[key]])),
+
+    save(changes) {
+      set({ settings: { ...get().settings, ...changes } });
+      return archive.saveSettings(get().settings);
+    },
+
+    accept: () =>
+      get().save({
+        disclaimerAcceptedAt: new Date(clock.wall()).toISOString(),
+        disclaimerVersion: appVersion,
+      }),
+  }));
+}
