@@ -1,5 +1,5 @@
 // A figure against its targets. The colours on Live and the flags on the scorecard both come from here.
-import { RATE_MARGIN } from '../constants/guidelines.js';
+import { PAUSE_CAUTION_MS, PAUSE_MET_MS, RATE_MARGIN } from '../constants/guidelines.js';
 
 export function gradeCcf(ccf, { ccfMet, ccfCaution }) {
   if (ccf === null) return null;
@@ -7,10 +7,12 @@ export function gradeCcf(ccf, { ccfMet, ccfCaution }) {
   return ccf >= ccfCaution ? 'CAUTION' : 'CRITICAL';
 }
 
-export function gradeDuration(ms, metMs, cautionMs) {
+function gradeDuration(ms, metMs, cautionMs) {
   if (ms <= metMs) return 'MET';
   return ms <= cautionMs ? 'CAUTION' : 'CRITICAL';
 }
+
+export const gradePause = (ms) => gradeDuration(ms, PAUSE_MET_MS, PAUSE_CAUTION_MS);
 
 export const gradePreShock = (ms, { preShockMaxSec }) =>
   ms === null ? null : gradeDuration(ms, preShockMaxSec * 1000, preShockMaxSec * 2000);

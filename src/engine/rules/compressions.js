@@ -1,7 +1,7 @@
 // Rules on the quality of compressions.
 import { PAUSE_CAUTION_MS, PAUSE_MET_MS } from '../../constants/guidelines.js';
 import { clock, counted, percent, seconds, targetPercent } from '../../i18n/figures.js';
-import { gradeCcf, gradeDuration, gradeMeanRate } from '../grades.js';
+import { gradeCcf, gradeMeanRate, gradePause } from '../grades.js';
 import { lengthOf, overlap, sum } from '../sorted.js';
 import { fractionOf } from '../track.js';
 import { interruptionNote, notAssessed } from './shared.js';
@@ -75,7 +75,7 @@ export const longestPause = {
       return `the longest is ${seconds(Math.max(...lengths))}`;
     });
     return {
-      level: gradeDuration(lengthOf(longest), PAUSE_MET_MS, PAUSE_CAUTION_MS),
+      level: gradePause(lengthOf(longest)),
       detail: `Hands off for ${seconds(lengthOf(longest))} from ${clock(longest.startMs)}. ${target}${others}${note}`,
       moments: tooLong.length > 0 ? tooLong : [longest],
     };

@@ -1,0 +1,47 @@
+// A button with a word, an icon or both.
+import { StyleSheet } from 'react-native';
+import { BORDER } from '../constants/layout.js';
+import useColours from '../hooks/useColours.js';
+import Control from './Control.js';
+import Glyph from './Glyph.js';
+import Words from './Words.js';
+
+const LOOKS = {
+  primary: { fill: 'accentFill', edge: 'accentFill', ink: 'onFill' },
+  secondary: { fill: 'card', edge: 'border', ink: 'ink' },
+  destructive: { fill: 'danger', edge: 'danger', ink: 'onFill' },
+  risky: { fill: 'card', edge: 'border', ink: 'bad' },
+  good: { fill: 'goodFill', edge: 'good', ink: 'good' },
+};
+
+export default function Action({ title, label = title, icon, look = 'secondary', lines, style, ...props }) {
+  const colours = useColours();
+  const { fill, edge, ink } = LOOKS[look];
+  return (
+    <Control
+      label={label}
+      style={[styles.action, { backgroundColor: colours[fill], borderColor: colours[edge] }, style]}
+      {...props}
+    >
+      {icon && <Glyph name={icon} size={18} tone={ink} />}
+      {title && (
+        <Words kind="strong" tone={ink} style={styles.title} {...(lines && { numberOfLines: lines })}>
+          {title}
+        </Words>
+      )}
+    </Control>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    borderRadius: 10,
+    borderWidth: BORDER,
+  },
+  title: { flexShrink: 1, textAlign: 'center' },
+});

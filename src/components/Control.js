@@ -1,0 +1,26 @@
+// Anything that can be pressed. In a running session it answers at touch-down; elsewhere at the lift, so pages scroll.
+import { Pressable, StyleSheet } from 'react-native';
+import { TOUCH_SIZE } from '../constants/layout.js';
+import useFixedLayout from '../hooks/useFixedLayout.js';
+import useFreshPress from '../hooks/useFreshPress.js';
+import InstantControl from './InstantControl.js';
+
+export default function Control({ label, onPress, style, ...props }) {
+  const isFresh = useFreshPress();
+  const press = (x, y) => isFresh(x, y) && onPress();
+  const shared = { role: 'button', 'aria-label': label, ...props };
+
+  if (useFixedLayout()) return <InstantControl {...shared} onPress={press} style={[styles.size, style]} />;
+  return (
+    <Pressable
+      {...shared}
+      onPress={(event) => press(event?.nativeEvent.pageX, event?.nativeEvent.pageY)}
+      style={({ pressed }) => [styles.size, style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  size: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
+  pressed: { opacity: 0.7 },
+});

@@ -1,0 +1,26 @@
+// Draws a list of shapes from debrief/shapes.js.
+import { Platform, View } from 'react-native';
+import Svg, { Path, Text } from 'react-native-svg';
+import { svgProps } from '../debrief/shapes.js';
+import useColours from '../hooks/useColours.js';
+
+const fontFamily = Platform.select({ web: 'system-ui, sans-serif' });
+
+export default function Drawing({ width, height, shapes, label, testID }) {
+  const colours = useColours();
+  return (
+    <View accessible role="img" aria-label={label} testID={testID}>
+      <Svg width={width} height={height}>
+        {shapes.map((shape, i) =>
+          shape.text === undefined ? (
+            <Path key={i} {...svgProps(shape, colours)} />
+          ) : (
+            <Text key={i} fontFamily={fontFamily} {...svgProps(shape, colours)}>
+              {shape.text}
+            </Text>
+          ),
+        )}
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+// A control that answers when the finger lands, whatever other fingers are doing, even on this same control.
+import { useLayoutEffect, useRef, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
+import useColours from '../hooks/useColours.js';
+
+// A pan that can never travel far enough to activate: it reports every finger and cancels no other gesture.
+// A tap gesture would do for separate controls, but on the web it drops a second finger on the same one.
+function touchDown(press, shade) {
+  return Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(100_000)
+    .onBegin(({ absoluteX, absoluteY, pointerType }) => {
+      // A key press also arrives as a click, which is where it is taken.
+      if (pointerType !== PointerType.KEY) press.current(absoluteX, absoluteY);
+      shade.setValue(0.2);
+    })
+    .onTouchesDown(({ numberOfTouches, changedTouches: [touch] }) => {
+      if (numberOfTouches > 1) press.current(touch.absoluteX, touch.absoluteY);
+    })
+    .onFinalize(() => shade.setValue(0));
+}
+
+export default function InstantControl({ onPress, style, children, ...props }) {
+  const colours = useColours();
+  const press = useRef(onPress);
+  useLayoutEffect(() => {
+    press.current = onPress;
+  });
+  const [shade] = useState(() => new Animated.Value(0));
+  // eslint-disable-next-line react-hooks/refs -- the gesture reads the ref when it is touched, not while rendering
+  const [gesture] = useState(() => touchDown(press, shade));
+
+  // Keyboards and screen readers send a click that has no pointer behind it.
+  const onClick = ({ nativeEvent }) => !nativeEvent.pointerType && !nativeEvent.detail && onPress();
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        focusable
+        collapsable={false}
+        onClick={onClick}
+        onAccessibilityTap={() => onPress()}
+        style={[styles.control, style]}
+        {...props}
+      >
+        {children}
+        <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colours.ink, opacity: shade }]} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: { overflow: 'hidden', pointerEvents: 'box-only' },
+});

@@ -1,0 +1,10 @@
+// Children side by side, centred on one line.
+import { StyleSheet, View } from 'react-native';
+
+export default function Row({ gap = 8, style, ...props }) {
+  return <View style={[styles.row, { gap }, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+});

@@ -1,0 +1,37 @@
+// All text. `kind` picks the type style and `tone` the palette colour.
+import { StyleSheet, Text } from 'react-native';
+import { FIXED_TEXT_GROWTH } from '../constants/layout.js';
+import useColours from '../hooks/useColours.js';
+import useFixedLayout from '../hooks/useFixedLayout.js';
+
+const HEADING_LEVELS = { page: 1, title: 2 };
+
+export default function Words({ kind = 'body', tone = 'ink', style, ...props }) {
+  const colours = useColours();
+  const isFixed = useFixedLayout();
+  return (
+    <Text
+      {...(HEADING_LEVELS[kind] && { role: 'heading', 'aria-level': HEADING_LEVELS[kind] })}
+      {...(isFixed && {
+        maxFontSizeMultiplier: FIXED_TEXT_GROWTH,
+        numberOfLines: 1,
+        adjustsFontSizeToFit: true,
+      })}
+      style={[styles[kind], { color: colours[tone] }, style]}
+      {...props}
+    />
+  );
+}
+
+const tabular = { fontVariant: ['tabular-nums'] };
+const styles = StyleSheet.create({
+  page: { fontSize: 20, fontWeight: '800' },
+  title: { fontSize: 16, fontWeight: '700' },
+  body: { fontSize: 14, lineHeight: 19, ...tabular },
+  strong: { fontSize: 14, lineHeight: 19, fontWeight: '700', ...tabular },
+  label: { fontSize: 13, lineHeight: 17, fontWeight: '600' },
+  caption: { fontSize: 12, lineHeight: 16, ...tabular },
+  tag: { fontSize: 12, lineHeight: 16, fontWeight: '700', ...tabular },
+  number: { fontSize: 18, lineHeight: 22, fontWeight: '800', ...tabular },
+  figure: { fontSize: 28, lineHeight: 32, fontWeight: '800', ...tabular },
+});

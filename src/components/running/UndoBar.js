@@ -1,0 +1,41 @@
+// The toast that confirms the last event and offers Undo.
+import { StyleSheet, View } from 'react-native';
+import { lookOf } from '../../constants/palette.js';
+import useColours from '../../hooks/useColours.js';
+import useLogLines from '../../hooks/useLogLines.js';
+import { useRunning } from '../../store/index.js';
+import Glyph from '../Glyph.js';
+import Row from '../Row.js';
+import UndoAction from './UndoAction.js';
+import Words from '../Words.js';
+
+export default function UndoBar() {
+  const colours = useColours();
+  // An open sheet has Undo in its own header.
+  const event = useRunning((state) => (state.sheet ? undefined : state.undoable?.event));
+  const line = useLogLines().find((each) => event && each.event === event);
+  if (!line) return null;
+
+  const { ink, fill, icon } = lookOf(line.caution ? 'CAUTION' : 'MET');
+  return (
+    <Row style={[styles.bar, { backgroundColor: colours[fill] }]}>
+      <Glyph name={icon} tone={ink} />
+      <View role="status" aria-live="polite" style={styles.text}>
+        <Words kind="strong" tone={ink}>
+          {line.text}
+        </Words>
+        {line.caution && (
+          <Words kind="tag" tone={ink}>
+            {line.caution}
+          </Words>
+        )}
+      </View>
+      <UndoAction />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderRadius: 10, paddingLeft: 10 },
+  text: { flex: 1 },
+});

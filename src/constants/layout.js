@@ -1,0 +1,12 @@
+// Sizes that several components must agree on.
+
+export const PAGE_WIDTH = 640;
+export const PAGE_PADDING = 14;
+export const PANEL_PADDING = 14;
+export const BORDER = 1.5;
+export const TOUCH_SIZE = 48;
+
+/** The gap between the fixed parts of a running session's screens. */
+export const GAP = 4;
+/** How far system text may grow there. Every fixed height has room for it. */
+export const FIXED_TEXT_GROWTH = 1.15;

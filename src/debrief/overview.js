@@ -1,0 +1,66 @@
+// The top of the scorecard and of the report: the headline figures, what to fix first and what went well.
+import { FIRST_EPI_MS, FIRST_SHOCK_MS } from '../constants/guidelines.js';
+import { LEVELS } from '../constants/vocabulary.js';
+import { countLevel } from '../engine/score.js';
+import { lengthOf, sum } from '../engine/sorted.js';
+import { dateAndTime } from '../i18n/dates.js';
+import { clock, clockAgainst, percent, roughly, seconds } from '../i18n/figures.js';
+import { TEXT } from '../i18n/text.js';
+
+const { debrief } = TEXT;
+
+export const ccfText = (ccf, settings) =>
+  ccf === null ? debrief.notMeasured : `${percent(ccf, settings)} %`;
+
+export const scenarioText = ({ scenario, group }) => `${TEXT.scenario[scenario]} · ${TEXT.group[group]}`;
+
+export function overviewOf(session, score) {
+  const { settings, interruptions } = session;
+  const { ccf, meanRate, flags, firstTapMs } = score;
+  const levelOf = (ruleId) => flags.find((flag) => flag.ruleId === ruleId)?.level;
+  const metric = (key, value, ruleId) => ({
+    key,
+    title: debrief.metrics[key],
+    value,
+    level: levelOf(ruleId),
+  });
+  const first = ([event], limitMs) => (event ? clockAgainst(event.t, limitMs) : debrief.noneLogged);
+  const ifTapped = (value) => (firstTapMs === null ? debrief.notMeasured : value);
+  const longest = score.pausesByLength[0];
+
+  // Flags come worst first, so a rule whose first flag is Met was met every time.
+  const wentWell = flags.filter(({ ruleId }) => levelOf(ruleId) === 'MET').map(({ title }) => title);
+
+  return {
+    about: `${scenarioText(session)} · ${dateAndTime(session.startedAt)} · ${clock(session.endMs)} min`,
+    notes: [
+      debrief.endReason[session.endReason],
+      interruptions.length > 0 && debrief.interruptedNote(roughly(sum(interruptions, lengthOf))),
+    ].filter(Boolean),
+    headline: [
+      { ...metric('ccf', ccf === null ? null : percent(ccf, settings), 'CCF'), unit: '%', share: ccf },
+      {
+        ...metric('rate', meanRate === null ? null : String(meanRate), 'RATE'),
+        unit: '/min',
+        target: debrief.rateTarget(settings),
+      },
+    ],
+    figures: [
+      metric('active', ifTapped(clock(score.activeMs))),
+      metric('paused', ifTapped(clock(score.pauseMs))),
+      metric('longestPause', ifTapped(seconds(longest ? lengthOf(longest) : 0)), 'LONGEST_PAUSE'),
+      metric('firstTap', ifTapped(clock(firstTapMs))),
+      metric('firstShock', first(score.shocks, FIRST_SHOCK_MS), 'FIRST_SHOCK'),
+      metric('firstEpi', first(score.doses, FIRST_EPI_MS), 'FIRST_EPI'),
+    ],
+    counts: LEVELS.map((level) => ({ level, text: `${countLevel(flags, level)} ${TEXT.level[level]}` })),
+    takeaways: [
+      flags[0].level === 'MET'
+        ? { level: 'MET', title: debrief.fixFirst, text: debrief.nothingToFix }
+        : { level: flags[0].level, title: `${debrief.fixFirst}: ${flags[0].title}`, text: flags[0].detail },
+      wentWell.length === 0
+        ? { title: debrief.wentWell, text: debrief.nothingMet }
+        : { level: 'MET', title: debrief.wentWell, text: [...new Set(wentWell)].join(' · ') },
+    ],
+  };
+}

@@ -1,0 +1,142 @@
+// The exported report: one HTML file with no scripts and nothing outside it. All text is escaped where it enters.
+import { escape } from 'html-escaper';
+import { lookOf, PALETTES } from '../constants/palette.js';
+import { dateForFile } from '../i18n/dates.js';
+import { clock } from '../i18n/figures.js';
+import { TEXT } from '../i18n/text.js';
+import { describeLog } from './eventLog.js';
+import { overviewOf } from './overview.js';
+import { REPORT_STYLE } from './reportStyle.js';
+import { svgProps } from './shapes.js';
+import { tablesOf } from './tables.js';
+import { LEGEND, timelineOf } from './timeline.js';
+
+const { debrief } = TEXT;
+const CHART_WIDTH = 700;
+
+const attributes = (values) =>
+  Object.entries(values)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => ` ${name}="${escape(String(value))}"`)
+    .join('');
+const node = (tag, children, values = {}) =>
+  `<${tag}${attributes(values)}>${[children].flat().join('')}</${tag}>`;
+const leaf = (tag, text, values) => node(tag, escape(text), values);
+
+const section = (title, children) => node('section', [leaf('h2', title), ...children]);
+const small = (text) => (text ? leaf('p', text, { class: 'small' }) : '');
+
+// The mark keeps a grade readable in a black-and-white print.
+const PRINT_MARKS = { MET: '✓ ', CAUTION: '! ', CRITICAL: '✕ ' };
+const cell = (content) =>
+  content.level
+    ? leaf('td', `${PRINT_MARKS[content.level] ?? ''}${content.text}`, { class: lookOf(content.level).ink })
+    : leaf('td', content.text ?? content);
+
+function table({ columns, widths, rows }) {
+  const total = widths.reduce((a, b) => a + b);
+  const heads = columns.map((title, i) =>
+    leaf('th', title, { width: `${Math.round((100 * widths[i]) / total)}%` }),
+  );
+  const body = rows.map((row) => node('tr', row.map(cell)));
+  return node('table', [node('thead', node('tr', heads)), node('tbody', body)]);
+}
+
+const tableSection = ({ title, note, empty, ...grid }) =>
+  section(title, grid.rows.length === 0 ? [small(empty)] : [table(grid), small(note)]);
+
+function overview(session, score) {
+  const { about, notes, headline, figures, counts, takeaways } = overviewOf(session, score);
+  const withUnits = headline.map(({ value, unit, ...rest }) => ({
+    ...rest,
+    value: value === null ? debrief.notMeasured : `${value} ${unit}`,
+  }));
+  const metrics = [...withUnits, ...figures];
+  const metricTable = (some) =>
+    table({
+      columns: some.map(({ title }) => title),
+      widths: some.map(() => 1),
+      rows: [some.map(({ value, level }) => ({ text: value, level }))],
+    });
+  return [
+    leaf('h1', session.label || debrief.reportTitle),
+    leaf('p', about),
+    small(`${TEXT.disclaimer.title}. ${TEXT.disclaimer.statement}`),
+    ...notes.map((note) => leaf('p', note, { class: 'warn' })),
+    section(debrief.title, [
+      node('div', [metricTable(metrics.slice(0, 4)), metricTable(metrics.slice(4))], { class: 'metrics' }),
+      leaf('p', counts.map(({ text }) => text).join(' · ')),
+      ...takeaways.flatMap(({ title, text, level }) => [
+        leaf('h3', title, { class: lookOf(level).ink }),
+        leaf('p', text),
+      ]),
+    ]),
+  ];
+}
+
+const result = ({ level, title, detail, basis }) =>
+  node('article', [
+    leaf('h3', `${TEXT.level[level]}: ${title}`, { class: lookOf(level).ink }),
+    leaf('p', detail),
+    level === 'NOT_ASSESSED' ? '' : small(debrief.basis(basis)),
+  ]);
+
+function svgShape(shape) {
+  const kebab = ([name, value]) => [name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`), value];
+  const values = Object.fromEntries(Object.entries(svgProps(shape, PALETTES.light)).map(kebab));
+  return shape.text === undefined ? node('path', '', values) : leaf('text', shape.text, values);
+}
+
+function chart(session, score) {
+  const swatch = ({ fill, stroke = fill, text }) =>
+    node('span', [
+      node('i', '', { style: `background:${PALETTES.light[fill]};border-color:${PALETTES.light[stroke]}` }),
+      escape(text),
+    ]);
+  const strips = timelineOf(session, score, CHART_WIDTH).map(({ width, height, label, shapes }) =>
+    node('svg', shapes.map(svgShape), {
+      viewBox: `0 0 ${width} ${height}`,
+      role: 'img',
+      'aria-label': label,
+    }),
+  );
+  return node('figure', [
+    node('p', LEGEND.map(swatch), { class: 'small' }),
+    small(debrief.legend.marks),
+    ...strips,
+  ]);
+}
+
+export function reportOf(session, score) {
+  const log = describeLog(session);
+  const { beforeLog, afterLog } = tablesOf(session, score, log);
+  const logTable = {
+    title: debrief.log,
+    empty: debrief.logEmpty,
+    columns: debrief.logColumns,
+    widths: [1, 5],
+    rows: log.map(({ t, text, caution }) => [
+      clock(t),
+      caution ? { text: `${text}. ${caution}`, level: 'CAUTION' } : text,
+    ]),
+  };
+  const head = [
+    '<meta charset="utf-8">',
+    '<meta name="viewport" content="width=device-width, initial-scale=1">',
+    leaf('title', [debrief.reportTitle, session.label].filter(Boolean).join(': ')),
+    node('style', REPORT_STYLE),
+  ];
+  const body = [
+    ...overview(session, score),
+    node('div', [leaf('h2', debrief.results), ...[...score.flags, ...score.notAssessed].map(result)]),
+    section(debrief.timeline, [chart(session, score)]),
+    ...[...beforeLog, logTable, ...afterLog].map(tableSection),
+  ];
+  return `<!doctype html>${node('html', [node('head', head), node('body', body)], { lang: 'en' })}\n`;
+}
+
+/** Only the label's letters and digits reach the file system. */
+export function reportName({ label, startedAt }) {
+  const words = label.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return `${['mock-code', dateForFile(startedAt), ...words].join('-')}.html`;
+}

@@ -1,0 +1,27 @@
+// The report's style sheet, for screen and paper.
+import { PALETTES } from '../constants/palette.js';
+
+const c = PALETTES.light;
+
+export const REPORT_STYLE = `
+@page { margin: 14mm }
+body { max-width: 700px; margin: 0 auto; padding: 14px; color: ${c.ink}; background: ${c.card};
+  font: 14px/1.4 system-ui, sans-serif; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+h1 { margin: 0 0 4px; font-size: 22px; overflow-wrap: anywhere }
+h2 { margin: 22px 0 8px; padding-bottom: 4px; font-size: 16px; border-bottom: 2px solid ${c.accent} }
+h3 { margin: 10px 0 0; font-size: 14px }
+h2, h3 { break-after: avoid }
+p { margin: 3px 0 }
+section, article, tr, svg { break-inside: avoid }
+table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums }
+th, td { padding: 4px 8px 4px 0; text-align: left; vertical-align: top; white-space: pre-line }
+th, .small { font-size: 12px; color: ${c.inkSoft} }
+td { border-top: 1px solid ${c.border} }
+.metrics td { padding: 0 8px 8px 0; border: 0; font-size: 18px; font-weight: 800 }
+.good { color: ${c.good} } .warn { color: ${c.warn} } .bad { color: ${c.bad} } .inkSoft { color: ${c.inkSoft} }
+figure { margin: 0 }
+figure span { display: inline-block; margin-right: 12px }
+figure i { display: inline-block; width: 8px; height: 8px; margin-right: 4px; border: 1px solid; border-radius: 50% }
+svg { display: block; width: 100%; margin-top: 6px }
+@media print { body { padding: 0; font-size: 13px } }
+`;

@@ -1,0 +1,142 @@
+// The debrief's tables, as text that the scorecard and the report both lay out.
+// A table is { title, columns, widths, rows, empty, note }. A cell is text, or { text, level } when it is graded.
+import { DEFAULT_TARGETS, PAUSE_MET_MS } from '../constants/guidelines.js';
+import { CHECKLIST } from '../constants/vocabulary.js';
+import { gradeCcf, gradeEpiGap, gradeMeanRate, gradePause, gradePreShock } from '../engine/grades.js';
+import { lengthOf } from '../engine/sorted.js';
+import { clock, clockAgainst, percent, roughly, seconds } from '../i18n/figures.js';
+import { TARGET_KEYS, targetWithUnit } from '../i18n/targetFields.js';
+import { TEXT } from '../i18n/text.js';
+
+const { debrief, none } = TEXT;
+const LONGEST_SHOWN = 5;
+
+const orNone = (value, show) => (value === null || value === undefined ? none : show(value));
+const rating = (level) => orNone(level, () => ({ text: TEXT.level[level], level }));
+const interval = (gapMs) => (gapMs === null ? debrief.firstInArrest : clock(gapMs));
+
+/** The five longest, and any other that is over the target or has something in it. */
+function pauses(session, { pausesByLength }, log) {
+  const words = new Map(log.map(({ event, text }) => [event, text]));
+  const shown = pausesByLength.filter(
+    (pause, i) =>
+      i < LONGEST_SHOWN || lengthOf(pause) > PAUSE_MET_MS || pause.events.length > 0 || pause.interruptedMs,
+  );
+  const hidden = pausesByLength.length - shown.length;
+  return {
+    widths: [2, 3, 6],
+    note: hidden > 0 ? debrief.pauses.note(hidden) : undefined,
+    rows: shown.map((pause) => {
+      const inside = pause.events.map((event) => words.get(event));
+      if (pause.interruptedMs) inside.unshift(debrief.interrupted(roughly(pause.interruptedMs)));
+      return [
+        clock(pause.startMs),
+        { text: seconds(lengthOf(pause)), level: gradePause(lengthOf(pause)) },
+        inside.join('\n') || debrief.pauses.nothing,
+      ];
+    }),
+  };
+}
+
+const turns = ({ settings }, score) => ({
+  widths: [5, 2.6, 3.2, 2.6],
+  rows: score.turns.map(({ number, startMs, measuredMs, ccf, rate }) => [
+    `${debrief.compressor(number)}\n${debrief.turns.from(clock(startMs))}`,
+    clock(measuredMs),
+    orNone(ccf, () => ({ text: `${percent(ccf, settings)} %`, level: gradeCcf(ccf, settings) })),
+    orNone(rate, () => ({ text: String(rate), level: gradeMeanRate(rate, settings) })),
+  ]),
+});
+
+const shocks = ({ settings }, score) => ({
+  widths: [2, 2.9, 2.3, 2.3, 3.4],
+  rowId: 'shock-row',
+  rows: score.shocks.map(({ t, joules, preMs, postMs }) => [
+    clock(t),
+    joules === null ? debrief.notRecorded : `${joules} J`,
+    orNone(preMs, seconds),
+    orNone(postMs, seconds),
+    rating(gradePreShock(preMs, settings)),
+  ]),
+});
+
+function doses({ settings }, score) {
+  const gap = (ms) => [clockAgainst(ms, settings.epiMaxSec * 1000), rating(gradeEpiGap(ms, settings))];
+  const given = score.doses.map(({ number, t, gapMs }) => ({
+    t,
+    cells: [String(number), clock(t), ...(gapMs === null ? [debrief.firstInArrest, none] : gap(gapMs))],
+  }));
+  const overdue = score.openEpiGaps
+    .filter((open) => gradeEpiGap(lengthOf(open), settings) === 'CRITICAL')
+    .map((open) => ({
+      t: open.endMs,
+      cells: [debrief.noDoseUntil(open.closedBy), clock(open.endMs), ...gap(lengthOf(open))],
+    }));
+  return {
+    widths: [2, 2, 3.4, 3],
+    rows: [...given, ...overdue].sort((a, b) => a.t - b.t).map(({ cells }) => cells),
+  };
+}
+
+const checks = (session, score) => ({
+  widths: [2, 4, 4],
+  rows: score.checks.map(({ t, payload, gapMs }) => [
+    clock(t),
+    TEXT.rhythm[payload.rhythm] ?? debrief.notRecorded,
+    interval(gapMs),
+  ]),
+});
+
+const switches = (session, score) => ({
+  widths: [2, 4, 4],
+  rows: score.switches.map(({ t, number, gapMs }) => [
+    clock(t),
+    debrief.compressor(number + 1),
+    interval(gapMs),
+  ]),
+});
+
+const causes = (session, score) => ({
+  widths: [6, 4.4, 1.8],
+  rows: score.causes.map(({ cause, state, t }) =>
+    state === 'NOT_CONSIDERED'
+      ? [TEXT.cause[cause], TEXT.causeState[state], none]
+      : [TEXT.cause[cause], { text: TEXT.causeState[state], level: 'MET' }, clock(t)],
+  ),
+});
+
+const checklist = (session, score) => ({
+  widths: [3, 1],
+  note: score.roscSpans.length === 0 ? debrief.checklist.noRosc : undefined,
+  rows: CHECKLIST.map((key) => [
+    TEXT.checklist[key],
+    key in session.checklist
+      ? { text: clock(session.checklist[key]), level: 'MET' }
+      : debrief.checklist.notDone,
+  ]),
+});
+
+const targets = ({ settings }) => ({
+  widths: [3, 2],
+  rows: TARGET_KEYS.map((key) => {
+    const value = targetWithUnit(key, settings[key]);
+    return [
+      TEXT.settings.names[key],
+      settings[key] === DEFAULT_TARGETS[key] ? value : debrief.targets.local(value),
+    ];
+  }),
+});
+
+/** In the order of a debrief: the tables that come before the event log, and those after it. */
+export function tablesOf(session, score, log) {
+  const build = (builders) =>
+    Object.entries(builders).map(([key, builder]) => ({
+      key,
+      ...debrief[key],
+      ...builder(session, score, log),
+    }));
+  return {
+    beforeLog: build({ pauses, turns, shocks, doses, checks, switches, causes }),
+    afterLog: build({ checklist, targets }),
+  };
+}

@@ -1,0 +1,168 @@
+// The text dictionary. A rule's reason is the one exception: it is worded beside its rule, in engine/rules.
+import { DEBRIEF_TEXT } from './debriefText.js';
+import { counted } from './figures.js';
+import { SETTINGS_TEXT } from './settingsText.js';
+import { TERMS } from './terms.js';
+
+const RECORDS = {
+  settings: 'settings record',
+  sessions: 'list of sessions',
+  session: 'main record',
+  taps: 'compression record',
+  events: 'event record',
+  checklist: 'checklist record',
+  summary: 'summary',
+};
+const FAULTS = {
+  damaged: 'is damaged',
+  missing: 'is missing',
+  newer: 'was saved by a newer version of the app',
+};
+const WITHOUT = {
+  settings: 'The guideline defaults are in use, and changes cannot be saved.',
+  sessions: 'New sessions can be run and exported, but not saved until you delete all sessions in Settings.',
+};
+
+export const TEXT = {
+  ...TERMS,
+  debrief: DEBRIEF_TEXT,
+  settings: SETTINGS_TEXT,
+
+  appName: 'Mock Code Timer',
+  none: '—',
+  cancel: 'Cancel',
+  delete: 'Delete',
+  tryAgain: 'Try again',
+  tabs: { run: 'Run', sessions: 'Sessions', settings: 'Settings' },
+
+  disclaimer: {
+    title: 'For education only',
+    statement:
+      'This app is for simulated cardiac arrests. It is not a medical device and must not be used with real ' +
+      'patients. Clinical judgement stays with the qualified facilitator.',
+    privacy: 'It collects no personal data. Nothing leaves this device except a report that you export.',
+    accept: 'I understand',
+  },
+
+  launch: {
+    elsewhere: 'The app is open in another tab. Close that tab and this one will take over.',
+    failed: 'Saved data could not be read. Nothing has been changed.',
+    sessionFailed: 'The latest session could not be read. Nothing has been changed.',
+    skip: 'Continue without it',
+    crashed: 'This screen could not be shown. A running session is still being timed and saved.',
+  },
+
+  storage: {
+    sessions: 'Could not save – session kept in memory',
+    settings: 'Could not save the settings – they apply until the app closes',
+    deletions: 'Could not finish deleting – still trying',
+    unreadable: ({ record, kind }) =>
+      kind
+        ? `Its ${RECORDS[record]} ${FAULTS[kind]}. It has been left as it is.`
+        : 'Storage could not be read.',
+    fault({ id, record, kind, recovered }) {
+      const what = `${RECORDS[record]} ${FAULTS[kind]}.`;
+      if (id) return `The latest session could not be opened: its ${what}`;
+      return `The ${what} ${recovered ? 'Its spare copy is in use.' : WITHOUT[record]}`;
+    },
+  },
+
+  setup: {
+    title: 'New mock code',
+    card: 'Scenario',
+    scenario: 'Starting rhythm',
+    group: 'Patient group',
+    label: 'Label (optional)',
+    labelExample: 'ICU night shift, run 2',
+    labelHint: (length, limit) =>
+      length < limit
+        ? `No names. ${length} of ${limit} characters.`
+        : `No names. ${limit} characters is the limit.`,
+    start: 'Start',
+    howTo: 'The clock runs from Start. Tap the big button once with each compression.',
+  },
+
+  live: {
+    elapsed: 'Elapsed',
+    ccf: 'CCF',
+    rate: 'Rate /min',
+    ccfLevel: { MET: 'On target', CAUTION: 'Low', CRITICAL: 'Very low' },
+    rateLevel: { MET: 'On target', slow: 'Too slow', fast: 'Too fast' },
+    withPauses: (rate) => `${rate} with pauses`,
+    active: 'Active',
+    paused: 'Paused',
+    lastPause: 'Last pause',
+    since: { EPI: 'Since epi', CHECK: 'Since check', SWITCH: 'Since switch' },
+    alert: {
+      EPI_DUE: 'Epi due',
+      EPI_OVERDUE: 'Epi overdue',
+      CHECK_DUE: 'Check due',
+      SWITCH_DUE: 'Switch due',
+    },
+    strip: 'Compressions and pauses over the last two minutes',
+    events: 'Logged events, newest first',
+    noEvents: 'Logged events appear here',
+    grid: {
+      LEADER: 'Leader',
+      COACH: 'Coach',
+      SHOCK: 'Shock',
+      EPI: 'Epi',
+      CHECK: 'Check',
+      SWITCH: 'Switch',
+      HT: 'H&T',
+      AMIO: 'Amio',
+      LIDO: 'Lido',
+      END: 'End',
+    },
+    gridLabel: (name, count) => (count > 0 ? `${name}, ${count} so far` : name),
+    compress: 'Compression',
+    compressing: 'COMPRESSING',
+    pausedFor: (time) => `PAUSED ${time}`,
+    waiting: 'TAP TO BEGIN',
+    compressHint: 'One tap for each compression',
+    undo: 'Undo',
+    close: 'Close',
+  },
+
+  sheets: {
+    rhythm: 'Rhythm at this check',
+    causes: 'Hs and Ts',
+    shock: 'Shock energy',
+    joules: 'Joules',
+    confirmJoules: 'Record',
+    lastRhythm: (rhythm, age) => `Last rhythm: ${rhythm}, ${age} ago`,
+    noRhythm: 'No rhythm logged in this arrest',
+    paediatric: 'The default is an adult dose. Children are dosed by weight.',
+    endTitle: 'End this session?',
+    endMessage: 'It will be saved and scored.',
+    endYes: 'End session',
+    endNo: 'Keep going',
+    awayTitle: 'A session is still running',
+    awayMessage: (time) => `The app was away for ${time}. If you resume, that counts as a pause.`,
+    awayEnd: 'End at last activity',
+    awayResume: 'Resume',
+  },
+
+  postRosc: {
+    title: 'Post-ROSC care',
+    roscAt: (time) => `ROSC at ${time}`,
+    notDone: 'Not done',
+    rearrest: 'Re-arrest',
+    finish: 'Finish',
+    frozen: 'CCF and pause time stand still until a re-arrest.',
+    sinceRosc: 'Since ROSC',
+  },
+
+  history: {
+    title: 'Sessions',
+    empty: 'No sessions yet – start one from Run.',
+    unreadable: 'This session cannot be read',
+    deleteTitle: 'Delete this session?',
+    deleteMessage: 'Its scorecard and log will be removed from this device. This cannot be undone.',
+    deleteFailed: (cause) => `Could not delete. ${cause}`,
+    deleteAll: 'Delete all sessions',
+    deleteAllTitle: 'Delete all sessions?',
+    deleteAllMessage: 'Every scorecard and log will be removed from this device. This cannot be undone.',
+    stored: (count) => `${counted(count, 'session')} on this device.`,
+  },
+};

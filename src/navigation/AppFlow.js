@@ -1,0 +1,43 @@
+// The root stack. It holds one screen at a time, chosen by the stores, so no gesture can leave a running session.
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { PLACES } from '../constants/places.js';
+import useColours from '../hooks/useColours.js';
+import { TEXT } from '../i18n/text.js';
+import DisclaimerScreen from '../screens/launch/DisclaimerScreen.js';
+import OpeningScreen from '../screens/launch/OpeningScreen.js';
+import LiveScreen from '../screens/live/LiveScreen.js';
+import PostRoscScreen from '../screens/postRosc/PostRoscScreen.js';
+import { useLaunch, useRunning } from '../store/index.js';
+import HomeTabs from './HomeTabs.js';
+import { Stack, STACK_OPTIONS } from './stack.js';
+
+const PAGE_TITLE = { formatter: () => TEXT.appName };
+
+function screenFor(stage, phase) {
+  if (stage === 'disclaimer') return { name: PLACES.disclaimer, component: DisclaimerScreen };
+  if (phase === 'live') return { name: PLACES.live, component: LiveScreen };
+  if (phase === 'rosc') return { name: PLACES.postRosc, component: PostRoscScreen };
+  return { name: PLACES.tabs, component: HomeTabs };
+}
+
+function navigationTheme({ isDark, accentInk, page, card, ink, border }) {
+  const colors = { ...DefaultTheme.colors, primary: accentInk, background: page, card, text: ink, border };
+  return { ...DefaultTheme, dark: isDark, colors };
+}
+
+export default function AppFlow() {
+  const stage = useLaunch((state) => state.stage);
+  const phase = useRunning((state) => state.phase);
+  const colours = useColours();
+  const theme = useMemo(() => navigationTheme(colours), [colours]);
+
+  if (stage !== 'ready' && stage !== 'disclaimer') return <OpeningScreen stage={stage} />;
+  return (
+    <NavigationContainer theme={theme} documentTitle={PAGE_TITLE}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        <Stack.Screen {...screenFor(stage, phase)} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

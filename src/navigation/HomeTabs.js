@@ -1,0 +1,57 @@
+// The Run, Sessions and Settings tabs. After a session ends they open on its scorecard.
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Glyph from '../components/Glyph.js';
+import { PLACES } from '../constants/places.js';
+import useColours from '../hooks/useColours.js';
+import { TEXT } from '../i18n/text.js';
+import PreferencesScreen from '../screens/preferences/PreferencesScreen.js';
+import SetupScreen from '../screens/setup/SetupScreen.js';
+import { history } from '../store/index.js';
+import HistoryStack from './HistoryStack.js';
+
+const Tabs = createBottomTabNavigator();
+
+const tab = (name, icon) => ({
+  title: TEXT.tabs[name],
+  tabBarButtonTestID: `tab-${name}`,
+  tabBarIcon: ({ focused }) => (
+    <Glyph name={focused ? icon : `${icon}-outline`} size={24} tone={focused ? 'accent' : 'inkFaint'} />
+  ),
+});
+
+/** The Sessions tab always opens on the list, whichever scorecard was left showing. */
+const openOnList = ({ navigation }) => ({
+  tabPress(event) {
+    event.preventDefault();
+    navigation.navigate(PLACES.sessions, { state: { routes: [{ name: PLACES.history }] } });
+  },
+});
+
+export default function HomeTabs() {
+  const options = {
+    headerShown: false,
+    tabBarInactiveTintColor: useColours().inkFaint,
+    tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+    tabBarStyle: { height: 56 + useSafeAreaInsets().bottom },
+  };
+  return (
+    <Tabs.Navigator
+      screenOptions={options}
+      initialRouteName={history.getState().justEnded ? PLACES.sessions : PLACES.run}
+    >
+      <Tabs.Screen name={PLACES.run} component={SetupScreen} options={tab('run', 'timer')} />
+      <Tabs.Screen
+        name={PLACES.sessions}
+        component={HistoryStack}
+        options={tab('sessions', 'albums')}
+        listeners={openOnList}
+      />
+      <Tabs.Screen
+        name={PLACES.settings}
+        component={PreferencesScreen}
+        options={tab('settings', 'settings')}
+      />
+    </Tabs.Navigator>
+  );
+}

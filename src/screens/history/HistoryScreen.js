@@ -1,0 +1,45 @@
+// The Sessions tab: every stored session, newest first.
+import { useCallback, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import Blank from '../../components/Blank.js';
+import DeleteQuestion from '../../components/DeleteQuestion.js';
+import Page from '../../components/Page.js';
+import StorageFaults from '../../components/StorageFaults.js';
+import { PAGE_PADDING } from '../../constants/layout.js';
+import { PLACES } from '../../constants/places.js';
+import { TEXT } from '../../i18n/text.js';
+import { history, useHistory } from '../../store/index.js';
+import HistoryRow from './components/HistoryRow.js';
+
+export default function HistoryScreen({ navigation }) {
+  const ids = useHistory((state) => state.ids);
+  const [deleting, setDeleting] = useState(null);
+  const open = useCallback((id) => navigation.navigate(PLACES.scorecard, { id }), [navigation]);
+
+  return (
+    <Page title={TEXT.history.title} banner={<StorageFaults />} scrolls={false}>
+      {ids.length === 0 ? (
+        <Blank icon="albums-outline" message={TEXT.history.empty} />
+      ) : (
+        <FlatList
+          data={ids}
+          keyExtractor={(id) => id}
+          renderItem={({ item }) => <HistoryRow id={item} onOpen={open} onDelete={setDeleting} />}
+          initialNumToRender={7}
+          windowSize={5}
+          contentContainerStyle={styles.list}
+        />
+      )}
+      {deleting && (
+        <DeleteQuestion
+          onDelete={() => history.getState().remove(deleting)}
+          onClose={() => setDeleting(null)}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: PAGE_PADDING, paddingBottom: PAGE_PADDING, gap: 10 },
+});

@@ -1,0 +1,62 @@
+// One session in the list. A touch opens it; a swipe, or a screen reader's action, asks to delete it.
+import { memo, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/Swipeable';
+import Action from '../../../components/Action.js';
+import Control from '../../../components/Control.js';
+import { TEXT } from '../../../i18n/text.js';
+import { history, useHistory } from '../../../store/index.js';
+import RowFace from './RowFace.js';
+
+const READER_ACTIONS = [{ name: 'delete', label: TEXT.delete }];
+
+function HistoryRow({ id, onOpen, onDelete }) {
+  const row = useHistory((state) => state.rows[id]);
+  const swipe = useRef(null);
+  // A mouse ends its drag with a click, which must not open the session.
+  const isSwiped = useRef(false);
+  useEffect(() => {
+    history.getState().loadRow(id);
+  }, [id]);
+  if (!row) return <View style={styles.unread} />;
+
+  function askToDelete() {
+    swipe.current.close();
+    onDelete(id);
+  }
+
+  return (
+    <Swipeable
+      ref={swipe}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableClose={() => (isSwiped.current = false)}
+      renderRightActions={() => (
+        <Action
+          testID="session-delete"
+          title={TEXT.delete}
+          icon="trash-outline"
+          look="destructive"
+          onPress={askToDelete}
+          style={styles.delete}
+        />
+      )}
+    >
+      <Control
+        testID="session-row"
+        accessibilityActions={READER_ACTIONS}
+        onAccessibilityAction={askToDelete}
+        onPress={() => !isSwiped.current && onOpen(id)}
+      >
+        <RowFace {...row} />
+      </Control>
+    </Swipeable>
+  );
+}
+
+export default memo(HistoryRow);
+
+const styles = StyleSheet.create({
+  unread: { height: 100 },
+  delete: { width: 104, marginLeft: 8, borderRadius: 14 },
+});

@@ -1,0 +1,45 @@
+// What a session's row says: its label, date, scenario, CCF and flags, or why it cannot be read.
+import { StyleSheet } from 'react-native';
+import LevelChip from '../../../components/LevelChip.js';
+import Panel from '../../../components/Panel.js';
+import Row from '../../../components/Row.js';
+import Words from '../../../components/Words.js';
+import { ccfText, scenarioText } from '../../../debrief/overview.js';
+import { gradeCcf } from '../../../engine/grades.js';
+import { dateAndTime } from '../../../i18n/dates.js';
+import { TEXT } from '../../../i18n/text.js';
+
+const countChip = (level, count) => (
+  <LevelChip level={count > 0 ? level : undefined} text={`${count} ${TEXT.level[level]}`} />
+);
+
+export default function RowFace({ error, ...row }) {
+  const { label, startedAt, settings, ccf, critical, caution } = row;
+  const isKnown = startedAt !== undefined;
+  return (
+    <Panel style={styles.face}>
+      <Words kind="strong">{isKnown ? label || scenarioText(row) : TEXT.history.unreadable}</Words>
+      {isKnown && (
+        <Words kind="caption" tone="inkSoft">
+          {[dateAndTime(startedAt), label && scenarioText(row)].filter(Boolean).join(' · ')}
+        </Words>
+      )}
+      {error ? (
+        <Words kind="label" tone="bad">
+          {TEXT.storage.unreadable(error)}
+        </Words>
+      ) : (
+        <Row gap={6} style={styles.chips}>
+          <LevelChip level={gradeCcf(ccf, settings)} text={`${TEXT.live.ccf} ${ccfText(ccf, settings)}`} />
+          {countChip('CRITICAL', critical)}
+          {countChip('CAUTION', caution)}
+        </Row>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { gap: 3 },
+  chips: { flexWrap: 'wrap', marginTop: 6 },
+});

@@ -1,0 +1,35 @@
+// The screen that a code is run from. Each part reads the store itself, so a touch redraws only what it changes.
+import Row from '../../components/Row.js';
+import CcfTile from '../../components/running/CcfTile.js';
+import ElapsedTile from '../../components/running/ElapsedTile.js';
+import RunningFrame from '../../components/running/RunningFrame.js';
+import { GAP } from '../../constants/layout.js';
+import CompressionPad from './components/CompressionPad.js';
+import DetailSheet from './components/DetailSheet.js';
+import EventGrid from './components/EventGrid.js';
+import EventList from './components/EventList.js';
+import RateTile from './components/RateTile.js';
+import RecentStrip from './components/RecentStrip.js';
+import SinceCounter from './components/SinceCounter.js';
+import Totals from './components/Totals.js';
+
+export default function LiveScreen() {
+  return (
+    <RunningFrame controls={<EventGrid />} bottom={<CompressionPad />}>
+      <Row gap={GAP}>
+        <ElapsedTile />
+        <CcfTile />
+        <RateTile />
+      </Row>
+      <Totals />
+      <Row gap={GAP}>
+        <SinceCounter type="EPI" />
+        <SinceCounter type="CHECK" />
+        <SinceCounter type="SWITCH" />
+      </Row>
+      <RecentStrip />
+      <EventList />
+      <DetailSheet />
+    </RunningFrame>
+  );
+}

@@ -1,0 +1,68 @@
+// The sheet that asks for joules, a rhythm or the Hs and Ts. It stops above the grid, so every control keeps working.
+import { Animated, StyleSheet } from 'react-native';
+import { Modalize } from 'react-native-modalize';
+import Action from '../../../components/Action.js';
+import Row from '../../../components/Row.js';
+import UndoAction from '../../../components/running/UndoAction.js';
+import Words from '../../../components/Words.js';
+import { BORDER, GAP } from '../../../constants/layout.js';
+import useColours from '../../../hooks/useColours.js';
+import { TEXT } from '../../../i18n/text.js';
+import { running, useRunning } from '../../../store/index.js';
+import CauseChoices from './CauseChoices.js';
+import JoulesChoices from './JoulesChoices.js';
+import RhythmChoices from './RhythmChoices.js';
+
+const SHEETS = {
+  SHOCK: { title: TEXT.sheets.shock, Choices: JoulesChoices, height: 268 },
+  CHECK: { title: TEXT.sheets.rhythm, Choices: RhythmChoices, height: 180 },
+  HT: { title: TEXT.sheets.causes, Choices: CauseChoices, height: 272 },
+};
+const AT_ONCE = { timing: { duration: 0 } };
+
+export default function DetailSheet() {
+  const sheet = useRunning((state) => state.sheet);
+  const colours = useColours();
+  if (!SHEETS[sheet?.kind]) return null;
+  const { title, Choices, height } = SHEETS[sheet.kind];
+
+  // Each opening mounts its own Modalize, and closing unmounts it. A shared one loses a sheet that is opened
+  // during its closing animation, which Check then Shock would do.
+  return (
+    <Modalize
+      key={`${sheet.kind}-${sheet.eventId}`}
+      alwaysOpen={height}
+      modalHeight={height}
+      openAnimationConfig={AT_ONCE}
+      panGestureEnabled={false}
+      withHandle={false}
+      withOverlay={false}
+      avoidKeyboardLikeIOS
+      keyboardAvoidingBehavior={null}
+      modalStyle={[styles.sheet, { backgroundColor: colours.card, borderColor: colours.accent }]}
+      customRenderer={
+        <Animated.View role="dialog" aria-label={title} style={styles.content}>
+          <Row gap={GAP}>
+            <Words kind="title" style={styles.title}>
+              {title}
+            </Words>
+            <UndoAction />
+            <Action
+              testID="sheet-close"
+              label={TEXT.live.close}
+              icon="close"
+              onPress={running.getState().closeSheet}
+            />
+          </Row>
+          <Choices />
+        </Animated.View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { flexShrink: 1, borderRadius: 14, borderWidth: BORDER },
+  content: { flex: 1, gap: GAP, padding: 6 },
+  title: { flex: 1, paddingLeft: 6 },
+});

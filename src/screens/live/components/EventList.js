@@ -1,0 +1,47 @@
+// The logged events, newest first. The only part of Live that stretches, and the place where toasts appear.
+import { FlatList, StyleSheet, View } from 'react-native';
+import LogLine from '../../../components/LogLine.js';
+import Panel from '../../../components/Panel.js';
+import UndoBar from '../../../components/running/UndoBar.js';
+import SaveFailures from '../../../components/SaveFailures.js';
+import Words from '../../../components/Words.js';
+import useLogLines from '../../../hooks/useLogLines.js';
+import { TEXT } from '../../../i18n/text.js';
+
+const renderLine = ({ item: { t, text, caution, isAbsence } }) => (
+  <LogLine {...{ t, text, caution, isAbsence }} />
+);
+
+export default function EventList() {
+  const lines = useLogLines();
+  return (
+    <Panel style={styles.panel}>
+      {lines.length === 0 ? (
+        <Words kind="caption" tone="inkFaint" style={styles.empty}>
+          {TEXT.live.noEvents}
+        </Words>
+      ) : (
+        <FlatList
+          testID="live-events"
+          role="log"
+          aria-label={TEXT.live.events}
+          tabIndex={0}
+          data={lines}
+          renderItem={renderLine}
+          windowSize={3}
+          strictMode
+        />
+      )}
+      <View style={styles.toasts}>
+        <SaveFailures only="sessions" />
+        <UndoBar />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flex: 1, padding: 2, gap: 0, borderRadius: 12 },
+  empty: { margin: 10, textAlign: 'center' },
+  toasts: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+});

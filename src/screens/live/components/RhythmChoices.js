@@ -1,0 +1,25 @@
+// The rhythm found at a check. ROSC opens Post-ROSC.
+import { StyleSheet } from 'react-native';
+import Action from '../../../components/Action.js';
+import Tiles from '../../../components/Tiles.js';
+import { RHYTHMS } from '../../../constants/vocabulary.js';
+import { TEXT } from '../../../i18n/text.js';
+import { running } from '../../../store/index.js';
+
+const choice = (rhythm) => (
+  <Action
+    testID={`rhythm-${rhythm}`}
+    title={TEXT.rhythm[rhythm]}
+    look={rhythm === 'ROSC' ? 'good' : 'secondary'}
+    onPress={() => running.getState().chooseRhythm(rhythm)}
+    style={styles.fill}
+  />
+);
+
+export default function RhythmChoices() {
+  return <Tiles items={RHYTHMS} columns={3} renderItem={choice} style={styles.fill} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

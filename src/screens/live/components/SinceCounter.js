@@ -1,0 +1,66 @@
+// The time since the last dose, check or switch, over the place that is reserved for its banner.
+import { StyleSheet, View } from 'react-native';
+import Glyph from '../../../components/Glyph.js';
+import Row from '../../../components/Row.js';
+import Words from '../../../components/Words.js';
+import { BORDER } from '../../../constants/layout.js';
+import useColours from '../../../hooks/useColours.js';
+import useReading from '../../../hooks/useReading.js';
+import { clock } from '../../../i18n/figures.js';
+import { TEXT } from '../../../i18n/text.js';
+
+const DUE = { fill: 'warn', ink: 'card', icon: 'alarm' };
+const OVERDUE = { fill: 'danger', ink: 'onFill', icon: 'alert-circle' };
+
+export default function SinceCounter({ type }) {
+  const colours = useColours();
+  const [time, alert] = useReading(({ since, alerts }) => [
+    since[type] === null ? TEXT.none : clock(since[type]),
+    alerts.find((id) => id.startsWith(type)),
+  ]);
+  const { fill, ink, icon } = alert === 'EPI_OVERDUE' ? OVERDUE : DUE;
+
+  return (
+    <View
+      style={[
+        styles.counter,
+        { backgroundColor: colours.card, borderColor: colours[alert ? fill : 'border'] },
+      ]}
+    >
+      <Words kind="number" testID={`since-${type}`} style={styles.time}>
+        {time}
+      </Words>
+      <Words kind="caption" tone="inkSoft">
+        {TEXT.live.since[type]}
+      </Words>
+      {alert && (
+        <Row
+          key={alert}
+          testID={`alert-${alert}`}
+          role="alert"
+          gap={2}
+          style={[styles.banner, { backgroundColor: colours[fill] }]}
+        >
+          <Glyph name={icon} size={14} tone={ink} />
+          <Words kind="label" tone={ink} style={styles.words}>
+            {TEXT.live.alert[alert]}
+          </Words>
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: {
+    flex: 1,
+    height: 56,
+    alignItems: 'center',
+    borderRadius: 12,
+    borderWidth: BORDER,
+    overflow: 'hidden',
+  },
+  time: { marginVertical: 3 },
+  banner: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 26, justifyContent: 'center' },
+  words: { fontWeight: '800' },
+});

@@ -1,0 +1,33 @@
+// Total active and paused time, and the length of the last pause.
+import { StyleSheet } from 'react-native';
+import Row from '../../../components/Row.js';
+import Words from '../../../components/Words.js';
+import { GAP } from '../../../constants/layout.js';
+import useReading from '../../../hooks/useReading.js';
+import { clock, seconds } from '../../../i18n/figures.js';
+import { TEXT } from '../../../i18n/text.js';
+
+export default function Totals() {
+  const totals = useReading(({ activeMs, pauseMs, lastPauseMs }) => ({
+    active: clock(activeMs),
+    paused: clock(pauseMs),
+    lastPause: lastPauseMs === null ? TEXT.none : seconds(lastPauseMs),
+  }));
+  return (
+    <Row gap={GAP} style={styles.row}>
+      {Object.entries(totals).map(([key, value]) => (
+        <Words key={key} kind="caption" tone="inkSoft" style={styles.total}>
+          {TEXT.live[key]}{' '}
+          <Words kind="tag" testID={`live-${key}`}>
+            {value}
+          </Words>
+        </Words>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { height: 19, justifyContent: 'space-around' },
+  total: { flexGrow: 1, flexBasis: 80, textAlign: 'center' },
+});

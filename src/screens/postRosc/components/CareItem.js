@@ -1,0 +1,23 @@
+// One checklist item. A touch stamps it with the time, and another clears it.
+import StateTile from '../../../components/running/StateTile.js';
+import useReading from '../../../hooks/useReading.js';
+import { clock } from '../../../i18n/figures.js';
+import { TEXT } from '../../../i18n/text.js';
+import { running } from '../../../store/index.js';
+
+export default function CareItem({ item }) {
+  const doneAt = useReading((_, { checklist }) => checklist[item]);
+  const isDone = doneAt !== undefined;
+  return (
+    <StateTile
+      testID="checklist-item"
+      role="checkbox"
+      aria-checked={isDone}
+      title={TEXT.checklist[item]}
+      lines={3}
+      state={isDone ? clock(doneAt) : TEXT.postRosc.notDone}
+      level={isDone ? 'MET' : undefined}
+      onPress={() => running.getState().tickItem(item)}
+    />
+  );
+}

@@ -1,0 +1,107 @@
+// The Settings tab. Nothing is saved until every field is valid.
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import Action from '../../components/Action.js';
+import DisclaimerPanel from '../../components/DisclaimerPanel.js';
+import Entry from '../../components/Entry.js';
+import Notice from '../../components/Notice.js';
+import Page from '../../components/Page.js';
+import Panel from '../../components/Panel.js';
+import Row from '../../components/Row.js';
+import Words from '../../components/Words.js';
+import { readTargets, TARGET_KEYS, unitOf, writeTarget } from '../../i18n/targetFields.js';
+import { TEXT } from '../../i18n/text.js';
+import { preferences, useSaving } from '../../store/index.js';
+import { DEFAULT_SETTINGS } from '../../store/preferences.js';
+import DeleteAll from './components/DeleteAll.js';
+import HapticsSwitch from './components/HapticsSwitch.js';
+
+const words = TEXT.settings;
+const GROUPS = [
+  {
+    name: 'compressions',
+    icon: 'heart-outline',
+    keys: ['ccfMet', 'ccfCaution', 'rateMin', 'rateMax', 'pauseThresholdMs'],
+  },
+  { name: 'timers', icon: 'alarm-outline', keys: ['epiMinSec', 'epiMaxSec', 'cycleSec', 'rotateSec'] },
+  { name: 'shocks', icon: 'flash-outline', keys: ['preShockMaxSec', 'defaultJoules'] },
+];
+const STATUS_LEVELS = { saved: 'MET', unsaved: 'CAUTION', blocked: 'CRITICAL' };
+
+const formOf = (settings) => ({
+  ...Object.fromEntries(TARGET_KEYS.map((key) => [key, writeTarget(key, settings[key])])),
+  haptics: settings.haptics,
+});
+
+export default function PreferencesScreen() {
+  const [form, setForm] = useState(() => formOf(preferences.getState().settings));
+  const [errors, setErrors] = useState({});
+  const [status, setStatus] = useState(null);
+  const isFailing = useSaving(({ failing }) => failing.includes('settings'));
+
+  function change(changes) {
+    setForm({ ...form, ...changes });
+    setErrors(Object.fromEntries(Object.entries(errors).filter(([key]) => !(key in changes))));
+    setStatus('unsaved');
+  }
+
+  async function save() {
+    const read = readTargets(form);
+    setErrors(read.errors);
+    if (Object.keys(read.errors).length > 0) return setStatus('blocked');
+    const settings = { ...read.targets, haptics: form.haptics };
+    setForm(formOf(settings));
+    await preferences.getState().save(settings);
+    setStatus('saved');
+  }
+
+  return (
+    <Page
+      title={words.title}
+      after={
+        <Action testID="settings-save" title={words.save} icon="checkmark" look="primary" onPress={save} />
+      }
+      footer={
+        status &&
+        !(status === 'saved' && isFailing) && <Notice level={STATUS_LEVELS[status]}>{words[status]}</Notice>
+      }
+    >
+      <Words tone="inkSoft">{words.intro}</Words>
+      {GROUPS.map(({ name, icon, keys }) => (
+        <Panel key={name} icon={icon} title={words.groups[name]}>
+          <Row style={styles.fields}>
+            {keys.map((key) => (
+              <Entry
+                key={key}
+                testID={`setting-${key}`}
+                errorID="settings-error"
+                label={`${words.names[key]} (${unitOf(key)})`}
+                inputMode="decimal"
+                value={form[key]}
+                error={errors[key]}
+                onChangeText={(text) => change({ [key]: text })}
+                style={styles.field}
+              />
+            ))}
+          </Row>
+        </Panel>
+      ))}
+      <Action
+        testID="settings-defaults"
+        title={words.defaults}
+        icon="refresh"
+        onPress={() => change({ ...formOf(DEFAULT_SETTINGS), haptics: form.haptics })}
+      />
+      <Panel icon="phone-portrait-outline" title={words.groups.device}>
+        <HapticsSwitch value={form.haptics} onChange={(haptics) => change({ haptics })} />
+        <DeleteAll />
+      </Panel>
+      <DisclaimerPanel />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexWrap: 'wrap', alignItems: 'flex-start', rowGap: 12 },
+  field: { flexGrow: 1, flexBasis: '45%' },
+});

@@ -1,0 +1,68 @@
+// An ended session's scorecard, with Export and Delete.
+import { useState } from 'react';
+import Action from '../../components/Action.js';
+import Blank from '../../components/Blank.js';
+import DeleteQuestion from '../../components/DeleteQuestion.js';
+import Notice from '../../components/Notice.js';
+import Page from '../../components/Page.js';
+import { PLACES } from '../../constants/places.js';
+import { TEXT } from '../../i18n/text.js';
+import { history } from '../../store/index.js';
+import Debrief from './components/Debrief.js';
+import useExport from './hooks/useExport.js';
+import useScored from './hooks/useScored.js';
+
+const { debrief } = TEXT;
+
+export default function ScorecardScreen({ route, navigation }) {
+  const { id } = route.params;
+  const { scored, error, retry } = useScored(id);
+  const { exportReport, failure } = useExport(scored);
+  const [isAsking, setAsking] = useState(false);
+  const toList = () => navigation.popTo(PLACES.history);
+
+  return (
+    <Page
+      testID={scored && 'scorecard'}
+      title={debrief.title}
+      before={<Action testID="back" label={debrief.back} icon="chevron-back" onPress={toList} />}
+      after={
+        <>
+          <Action
+            testID="delete"
+            label={TEXT.delete}
+            icon="trash-outline"
+            look="risky"
+            onPress={() => setAsking(true)}
+          />
+          {scored && (
+            <Action
+              testID="export"
+              title={debrief.export}
+              icon="share-outline"
+              look="primary"
+              onPress={exportReport}
+            />
+          )}
+        </>
+      }
+      banner={failure && <Notice>{failure}</Notice>}
+    >
+      {scored && <Debrief {...scored} />}
+      {error && (
+        <Blank
+          icon="alert-circle-outline"
+          message={`${TEXT.history.unreadable}. ${TEXT.storage.unreadable(error)}`}
+        >
+          <Action title={TEXT.tryAgain} onPress={retry} />
+        </Blank>
+      )}
+      {isAsking && (
+        <DeleteQuestion
+          onDelete={() => history.getState().remove(id).then(toList)}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,79 @@
+// The first screen of the debrief: the figures, the count of each level, what to fix first and what went well.
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import LevelChip from '../../../components/LevelChip.js';
+import Notice from '../../../components/Notice.js';
+import Panel from '../../../components/Panel.js';
+import Row from '../../../components/Row.js';
+import Words from '../../../components/Words.js';
+import { lookOf } from '../../../constants/palette.js';
+import { overviewOf } from '../../../debrief/overview.js';
+import GradedText from './GradedText.js';
+import HeadlineFigure from './HeadlineFigure.js';
+
+function Overview({ session, score }) {
+  const { about, notes, headline, figures, counts, takeaways } = overviewOf(session, score);
+  return (
+    <View style={styles.overview}>
+      <View>
+        {session.label !== '' && <Words kind="strong">{session.label}</Words>}
+        <Words kind="caption" tone="inkSoft">
+          {about}
+        </Words>
+      </View>
+      <Row style={styles.headline}>
+        {headline.map(({ key, ...figure }) => (
+          <HeadlineFigure key={key} testID={`score-${key}`} {...figure} />
+        ))}
+      </Row>
+      <Panel style={styles.panel}>
+        <Row gap={6} style={styles.wrap}>
+          {counts.map(({ level, text }) => (
+            <LevelChip key={level} level={level} text={text} />
+          ))}
+        </Row>
+        {takeaways.map(({ title, text, level }) => (
+          <View key={title} accessible>
+            <Words kind="strong" tone={lookOf(level).ink}>
+              {title}
+            </Words>
+            <Words>{text}</Words>
+          </View>
+        ))}
+      </Panel>
+      <Panel style={styles.figures}>
+        {figures.map(({ key, title, value, level }) => (
+          <View key={key} accessible style={styles.figure}>
+            <Words kind="caption" tone="inkSoft">
+              {title}
+            </Words>
+            <GradedText testID={`score-${key}`} kind="strong" text={value} level={level} />
+          </View>
+        ))}
+      </Panel>
+      {notes.map((note) => (
+        <Notice key={note} level="CAUTION">
+          {note}
+        </Notice>
+      ))}
+    </View>
+  );
+}
+
+export default memo(Overview);
+
+const styles = StyleSheet.create({
+  overview: { gap: 8 },
+  headline: { alignItems: 'stretch' },
+  panel: { gap: 8, paddingVertical: 10 },
+  wrap: { flexWrap: 'wrap' },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 0,
+    rowGap: 6,
+    paddingVertical: 10,
+    paddingRight: 0,
+  },
+  figure: { width: '33.3%', justifyContent: 'space-between' },
+});

@@ -1,0 +1,45 @@
+// The full timeline under its legend.
+import { StyleSheet, View } from 'react-native';
+import Row from '../../../components/Row.js';
+import Words from '../../../components/Words.js';
+import { LEGEND } from '../../../debrief/timeline.js';
+import useColours from '../../../hooks/useColours.js';
+import { TEXT } from '../../../i18n/text.js';
+import Strip from './Strip.js';
+
+const { debrief } = TEXT;
+
+export default function Timeline({ strips, result }) {
+  const colours = useColours();
+  return (
+    <View style={styles.timeline}>
+      <Row style={styles.legend}>
+        {LEGEND.map(({ key, text, fill, stroke = fill }) => (
+          <Row key={key} gap={4}>
+            <View style={[styles.dot, { backgroundColor: colours[fill], borderColor: colours[stroke] }]} />
+            <Words kind="caption" tone="inkSoft">
+              {text}
+            </Words>
+          </Row>
+        ))}
+      </Row>
+      <Words kind="caption" tone="inkSoft">
+        {debrief.legend.marks}
+      </Words>
+      {result && (
+        <Words kind="tag" tone="accentInk">
+          {debrief.highlighted(result.title)}
+        </Words>
+      )}
+      {strips.map((strip) => (
+        <Strip key={strip.label} strip={strip} moments={result?.moments} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  timeline: { gap: 4 },
+  legend: { flexWrap: 'wrap', rowGap: 2, columnGap: 10 },
+  dot: { width: 10, height: 10, borderRadius: 5, borderWidth: 1 },
+});

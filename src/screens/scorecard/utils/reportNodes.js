@@ -1,0 +1,46 @@
+// Turns the report's tags into the app's components. Left to itself, htmlview flattens tables and prints the head.
+// Every node is handled here, so it never loads an image or opens a link.
+import { unescape } from 'html-escaper';
+import { StyleSheet, View } from 'react-native';
+import Words from '../../../components/Words.js';
+import Table from '../components/Table.js';
+import Timeline from '../components/Timeline.js';
+
+const KINDS = { h1: 'page', h2: 'title', h3: 'strong', p: 'body' };
+
+const textOf = (node) => (node.type === 'text' ? unescape(node.data) : node.children.map(textOf).join(''));
+
+function tableOf({ children: [head, body] }) {
+  const headings = head.children[0].children;
+  return {
+    columns: headings.map(textOf),
+    widths: headings.map(({ attribs }) => parseInt(attribs.width, 10)),
+    rows: body.children.map((row) => row.children.map(textOf)),
+  };
+}
+
+export const reportNodeRenderer = (strips) =>
+  function renderNode(node, key, siblings, parent, renderChildren) {
+    if (node.type !== 'tag' || node.name === 'head') return null;
+    if (node.name === 'table') return <Table key={key} {...tableOf(node)} />;
+    if (node.name === 'figure') return <Timeline key={key} strips={strips} />;
+    if (!KINDS[node.name]) {
+      return (
+        <View key={key} style={styles.block}>
+          {renderChildren(node.children, node)}
+        </View>
+      );
+    }
+    // A class in the report is either "small" or a palette colour.
+    const look =
+      node.attribs.class === 'small' ? { kind: 'caption', tone: 'inkSoft' } : { tone: node.attribs.class };
+    return (
+      <Words key={key} kind={KINDS[node.name]} {...look}>
+        {textOf(node)}
+      </Words>
+    );
+  };
+
+const styles = StyleSheet.create({
+  block: { gap: 4, paddingVertical: 4 },
+});

@@ -1,0 +1,51 @@
+// A labelled drop-down over the keys of `names`.
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import DropDownPicker from 'react-native-dropdown-picker';
+import Glyph from '../../../components/Glyph.js';
+import Words from '../../../components/Words.js';
+import { BORDER, TOUCH_SIZE } from '../../../constants/layout.js';
+import useColours from '../../../hooks/useColours.js';
+
+const ICONS = {
+  ArrowDownIconComponent: () => <Glyph name="chevron-down" size={18} tone="inkSoft" />,
+  ArrowUpIconComponent: () => <Glyph name="chevron-up" size={18} tone="inkSoft" />,
+  TickIconComponent: () => <Glyph name="checkmark" size={18} tone="accent" />,
+};
+
+export default function Chooser({ label, names, value, setValue, testID }) {
+  const colours = useColours();
+  const [open, setOpen] = useState(false);
+  const items = useMemo(
+    () => Object.entries(names).map(([key, name]) => ({ value: key, label: name, testID: `option-${key}` })),
+    [names],
+  );
+  return (
+    <View style={styles.chooser}>
+      <Words kind="label" tone="inkSoft">
+        {label}
+      </Words>
+      <DropDownPicker
+        {...{ testID, items, value, setValue, open, setOpen }}
+        {...ICONS}
+        theme={colours.isDark ? 'DARK' : 'LIGHT'}
+        listMode="SCROLLVIEW"
+        dropDownDirection="BOTTOM"
+        props={{ role: 'button', 'aria-label': `${label}: ${names[value]}`, 'aria-expanded': open }}
+        itemProps={{ role: 'button' }}
+        style={[styles.box, { backgroundColor: colours.input, borderColor: colours.border }]}
+        dropDownContainerStyle={[styles.list, { backgroundColor: colours.card, borderColor: colours.border }]}
+        listItemContainerStyle={styles.item}
+        textStyle={{ color: colours.ink, fontSize: 16 }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chooser: { gap: 4 },
+  box: { minHeight: TOUCH_SIZE, borderWidth: BORDER, paddingHorizontal: 12 },
+  // In the flow of the page: Android gives no touches to a list that hangs outside its parent.
+  list: { position: 'relative', top: 0, borderWidth: BORDER },
+  item: { height: TOUCH_SIZE, paddingHorizontal: 12 },
+});
