@@ -1,10 +1,11 @@
 // Draws a list of shapes from debrief/shapes.js.
 import { Platform, View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
+import { CSS_FONT } from '../constants/layout.js';
 import { svgProps } from '../debrief/shapes.js';
 import useColours from '../hooks/useColours.js';
 
-const fontFamily = Platform.select({ web: 'system-ui, sans-serif' });
+const fontFamily = Platform.select({ web: CSS_FONT });
 
 export default function Drawing({ width, height, shapes, label, testID }) {
   const colours = useColours();

@@ -5,6 +5,7 @@ const shared = {
   accentFill: '#C54615',
   onFill: '#FFFFFF',
   chart: '#27B8A1',
+  onChart: '#121212',
   danger: '#C62828',
 };
 

@@ -1,4 +1,5 @@
 // The report's style sheet, for screen and paper.
+import { CSS_FONT } from '../constants/layout.js';
 import { PALETTES } from '../constants/palette.js';
 
 const c = PALETTES.light;
@@ -6,7 +7,7 @@ const c = PALETTES.light;
 export const REPORT_STYLE = `
 @page { margin: 14mm }
 body { max-width: 700px; margin: 0 auto; padding: 14px; color: ${c.ink}; background: ${c.card};
-  font: 14px/1.4 system-ui, sans-serif; -webkit-print-color-adjust: exact; print-color-adjust: exact }
+  font: 14px/1.4 ${CSS_FONT}; -webkit-print-color-adjust: exact; print-color-adjust: exact }
 h1 { margin: 0 0 4px; font-size: 22px; overflow-wrap: anywhere }
 h2 { margin: 22px 0 8px; padding-bottom: 4px; font-size: 16px; border-bottom: 2px solid ${c.accent} }
 h3 { margin: 10px 0 0; font-size: 14px }
@@ -23,5 +24,5 @@ figure { margin: 0 }
 figure span { display: inline-block; margin-right: 12px }
 figure i { display: inline-block; width: 8px; height: 8px; margin-right: 4px; border: 1px solid; border-radius: 50% }
 svg { display: block; width: 100%; margin-top: 6px }
-@media print { body { padding: 0; font-size: 13px } }
+@media print { body { padding: 0; font-size: 12px } td { padding-block: 2px } }
 `;

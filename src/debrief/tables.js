@@ -13,7 +13,8 @@ const LONGEST_SHOWN = 5;
 
 const orNone = (value, show) => (value === null || value === undefined ? none : show(value));
 const rating = (level) => orNone(level, () => ({ text: TEXT.level[level], level }));
-const interval = (gapMs) => (gapMs === null ? debrief.firstInArrest : clock(gapMs));
+const interval = ({ gapMs, intoArrestMs }) =>
+  gapMs === null ? debrief.intoArrest(clock(intoArrestMs)) : clock(gapMs);
 
 /** The five longest, and any other that is over the target or has something in it. */
 function pauses(session, { pausesByLength }, log) {
@@ -27,7 +28,7 @@ function pauses(session, { pausesByLength }, log) {
     widths: [2, 3, 6],
     note: hidden > 0 ? debrief.pauses.note(hidden) : undefined,
     rows: shown.map((pause) => {
-      const inside = pause.events.map((event) => words.get(event));
+      const inside = pause.events.filter(({ type }) => type !== 'ROSC').map((event) => words.get(event));
       if (pause.interruptedMs) inside.unshift(debrief.interrupted(roughly(pause.interruptedMs)));
       return [
         clock(pause.startMs),
@@ -48,12 +49,19 @@ const turns = ({ settings }, score) => ({
   ]),
 });
 
+/** A wrong shock is marked here, so that a short pause before it cannot make the whole row look good. */
+function energy({ joules, isNonShockable, rhythmCheck }) {
+  const text = joules === null ? debrief.notRecorded : `${joules} J`;
+  if (!isNonShockable) return text;
+  return { text: `${text}\n${TEXT.rhythm[rhythmCheck.payload.rhythm]}`, level: 'CRITICAL' };
+}
+
 const shocks = ({ settings }, score) => ({
-  widths: [2, 2.9, 2.3, 2.3, 3.4],
+  widths: [2, 3.3, 2.2, 2.2, 3.2],
   rowId: 'shock-row',
-  rows: score.shocks.map(({ t, joules, preMs, postMs }) => [
+  rows: score.shocks.map(({ t, preMs, postMs, ...shock }) => [
     clock(t),
-    joules === null ? debrief.notRecorded : `${joules} J`,
+    energy(shock),
     orNone(preMs, seconds),
     orNone(postMs, seconds),
     rating(gradePreShock(preMs, settings)),
@@ -80,24 +88,24 @@ function doses({ settings }, score) {
 
 const checks = (session, score) => ({
   widths: [2, 4, 4],
-  rows: score.checks.map(({ t, payload, gapMs }) => [
+  rows: score.checks.map(({ t, payload, ...timing }) => [
     clock(t),
     TEXT.rhythm[payload.rhythm] ?? debrief.notRecorded,
-    interval(gapMs),
+    interval(timing),
   ]),
 });
 
 const switches = (session, score) => ({
   widths: [2, 4, 4],
-  rows: score.switches.map(({ t, number, gapMs }) => [
+  rows: score.switches.map(({ t, number, ...timing }) => [
     clock(t),
     debrief.compressor(number + 1),
-    interval(gapMs),
+    interval(timing),
   ]),
 });
 
 const causes = (session, score) => ({
-  widths: [6, 4.4, 1.8],
+  widths: [6.4, 4.4, 1.7],
   rows: score.causes.map(({ cause, state, t }) =>
     state === 'NOT_CONSIDERED'
       ? [TEXT.cause[cause], TEXT.causeState[state], none]

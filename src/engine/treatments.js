@@ -11,30 +11,36 @@ export function shocksOf(events, track) {
     const taps = track.arrests[at]?.taps ?? [];
     const earlier = arrests[at]?.events.slice(0, arrests[at].events.indexOf(shock)) ?? [];
     const next = countUpTo(taps, shock.t);
+    const rhythmCheck = lastRhythmCheck(earlier) ?? null;
     return {
       number: index + 1,
       t: shock.t,
       joules: shock.payload.joules ?? null,
       preMs: next > 0 ? shock.t - taps[next - 1] : null,
       postMs: next < taps.length ? taps[next] - shock.t : null,
-      rhythmCheck: lastRhythmCheck(earlier) ?? null,
+      rhythmCheck,
+      isNonShockable: ['PEA', 'ASYSTOLE'].includes(rhythmCheck?.payload.rhythm),
       lastCheck: lastOfType(earlier, 'CHECK') ?? null,
     };
   });
 }
 
-/** Each event of one type, numbered, with the gap from the one before it in its arrest (null for the first). */
+/**
+ * Each event of one type, numbered, with its time into its arrest and the gap from the one before it there
+ * (null for the first).
+ */
 export function seriesOf(events, type) {
-  const gaps = new Map();
-  for (const arrest of splitArrests(events)) {
-    ofType(arrest.events, type).forEach((event, i, all) =>
-      gaps.set(event, i ? event.t - all[i - 1].t : null),
+  const timings = new Map();
+  for (const { startMs, events: logged } of splitArrests(events)) {
+    ofType(logged, type).forEach((event, i, all) =>
+      timings.set(event, { intoArrestMs: event.t - startMs, gapMs: i ? event.t - all[i - 1].t : null }),
     );
   }
   return ofType(events, type).map((event, i) => ({
     ...event,
     number: i + 1,
-    gapMs: gaps.get(event) ?? null,
+    gapMs: null,
+    ...timings.get(event),
   }));
 }
 

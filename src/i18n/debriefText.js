@@ -54,7 +54,9 @@ export const DEBRIEF_TEXT = {
     band: 'Target rate',
     rosc: 'After ROSC',
     away: 'App interrupted',
-    marks: 'S shock · E epinephrine · A amiodarone · L lidocaine · C check · 2, 3… next compressor',
+    marks: ['S shock', 'E epinephrine', 'A amiodarone', 'L lidocaine', 'C check', '2, 3… next compressor']
+      .map((entry) => entry.replaceAll(' ', '\u00a0'))
+      .join(' · '),
   },
   awayLabel: 'App away',
 
@@ -62,6 +64,7 @@ export const DEBRIEF_TEXT = {
   switchTo: (number) => `Switch to Compressor ${number}`,
   earlyDose: (gap) => `Caution: early, ${gap} after the last`,
   firstInArrest: 'first in arrest',
+  intoArrest: (time) => `${time} into arrest`,
   noDoseUntil: (end) => `None to ${end}`,
   log: 'Event log',
   logColumns: ['Time', 'Event'],

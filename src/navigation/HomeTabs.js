@@ -1,7 +1,9 @@
 // The Run, Sessions and Settings tabs. After a session ends they open on its scorecard.
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Glyph from '../components/Glyph.js';
+import { CSS_FONT } from '../constants/layout.js';
 import { PLACES } from '../constants/places.js';
 import useColours from '../hooks/useColours.js';
 import { TEXT } from '../i18n/text.js';
@@ -32,7 +34,12 @@ export default function HomeTabs() {
   const options = {
     headerShown: false,
     tabBarInactiveTintColor: useColours().inkFaint,
-    tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+    tabBarLabelStyle: {
+      fontSize: 12,
+      lineHeight: 16,
+      fontWeight: '600',
+      ...Platform.select({ web: { fontFamily: CSS_FONT } }),
+    },
     tabBarStyle: { height: 56 + useSafeAreaInsets().bottom },
   };
   return (

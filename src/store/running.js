@@ -16,6 +16,7 @@ export function createRunning({ archive, clock, haptics, newId, preferences, his
   return createStore((set, get) => {
     let track = null;
     let keeper = null;
+    let rateReadAt = null;
 
     const feel = (kind) => preferences.getState().settings.haptics && haptics[kind]();
 
@@ -26,11 +27,14 @@ export function createRunning({ archive, clock, haptics, newId, preferences, his
       if (phase !== before.phase) track = buildTrack(session);
 
       const reading = readLive(session, track, t);
-      const second = Math.floor(t / 1000);
-      if (phase === before.phase && second === Math.floor(before.reading.elapsedMs / 1000)) {
+      if (
+        phase === before.phase &&
+        t !== rateReadAt &&
+        Math.floor(t / 1000) === Math.floor(rateReadAt / 1000)
+      ) {
         // The rate moves once a second, or it would flicker with every touch.
         Object.assign(reading, { rate: before.reading.rate, rateWithPauses: before.reading.rateWithPauses });
-      }
+      } else rateReadAt = t;
       if (reading.alerts.some((alert) => !before.reading?.alerts.includes(alert))) feel('alert');
 
       const undoable = before.undoable && t <= before.undoable.untilMs ? before.undoable : null;
@@ -115,8 +119,8 @@ export function createRunning({ archive, clock, haptics, newId, preferences, his
         if (!addTap(track, t)) return;
         session.taps.push(t);
         archive.saveSession(session);
-        // While compressions continue, a tap changes nothing on screen before the next tick.
-        if (!reading.compressing) show(session, t);
+        // While compressions continue, a tap changes nothing before the next tick, unless it ties with the last.
+        if (!reading.compressing || t === reading.elapsedMs) show(session, t);
       }),
 
       logEvent: touch('live', (session, t, type) => {

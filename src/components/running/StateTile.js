@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     borderWidth: BORDER,
   },
-  title: { textAlign: 'center' },
+  title: { textAlign: 'center', paddingHorizontal: 4 },
 });

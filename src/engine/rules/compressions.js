@@ -4,7 +4,7 @@ import { clock, counted, percent, seconds, targetPercent } from '../../i18n/figu
 import { gradeCcf, gradeMeanRate, gradePause } from '../grades.js';
 import { lengthOf, overlap, sum } from '../sorted.js';
 import { fractionOf } from '../track.js';
-import { interruptionNote, notAssessed } from './shared.js';
+import { interruptionNote, notAssessed, targetSentence } from './shared.js';
 
 const NO_TAPS = 'No compressions were tapped.';
 
@@ -23,12 +23,17 @@ export const ccf = {
         return without === null ? 'nothing was measured' : `${percent(without, settings)} %`;
       },
     );
+    const level = gradeCcf(value, settings);
     return {
-      level: gradeCcf(value, settings),
+      level,
       detail:
         `CCF ${percent(value, settings)} %: ${clock(activeMs)} compressing and ${clock(pauseMs)} paused. ` +
-        `Target at least ${targetPercent(settings.ccfMet)} %; under ${targetPercent(settings.ccfCaution)} % ` +
-        `is critical.${note}`,
+        targetSentence(
+          level,
+          `at least ${targetPercent(settings.ccfMet)} %`,
+          `under ${targetPercent(settings.ccfCaution)} %`,
+        ) +
+        note,
       moments: pausesByLength,
     };
   },
@@ -39,7 +44,7 @@ export const rate = {
   title: 'Compression rate',
   basis: 'AHA, ERC: 100–120/min',
   targets: ['rateMin', 'rateMax'],
-  judge({ settings }, { meanRate, rateStretches, firstTapMs }) {
+  judge({ settings }, { meanRate, rateStretches, turns, firstTapMs }) {
     if (meanRate === null)
       return notAssessed(firstTapMs === null ? NO_TAPS : 'Too few taps to measure a rate.');
     const level = gradeMeanRate(meanRate, settings);
@@ -47,9 +52,12 @@ export const rate = {
     const outside = rateStretches.filter((stretch) => gradeMeanRate(stretch.rate, settings) !== 'MET');
     const outsideMs = sum(outside, lengthOf);
     const spread = outsideMs < 1000 ? '' : ` Outside the band for about ${clock(outsideMs)} of compressions.`;
+    const offTurns = turns
+      .filter((turn) => turns.length > 1 && gradeMeanRate(turn.rate, settings) === 'CAUTION')
+      .map((turn) => ` Compressor ${turn.number} averaged ${turn.rate}/min.`);
     return {
       level,
-      detail: `Mean rate ${meanRate}/min${verdict}; target ${settings.rateMin}–${settings.rateMax}/min.${spread}`,
+      detail: `Mean rate ${meanRate}/min${verdict}; target ${settings.rateMin}–${settings.rateMax}/min.${spread}${offTurns.join('')}`,
       moments: outside.length > 0 ? outside : rateStretches,
     };
   },
@@ -62,11 +70,16 @@ export const longestPause = {
   targets: [],
   judge({ settings, interruptions }, { pausesByLength, firstTapMs }) {
     if (firstTapMs === null) return notAssessed(NO_TAPS);
-    const target = `Target ${PAUSE_MET_MS / 1000} s or less; over ${PAUSE_CAUTION_MS / 1000} s is critical.`;
     const [longest] = pausesByLength;
+    const level = gradePause(longest ? lengthOf(longest) : 0);
+    const target = targetSentence(
+      level,
+      `${PAUSE_MET_MS / 1000} s or less`,
+      `over ${PAUSE_CAUTION_MS / 1000} s`,
+    );
     if (!longest) {
       const detail = `No gap between compressions was over ${settings.pauseThresholdMs / 1000} s. ${target}`;
-      return { level: 'MET', detail, moments: [] };
+      return { level, detail, moments: [] };
     }
     const tooLong = pausesByLength.filter((pause) => lengthOf(pause) > PAUSE_MET_MS);
     const others = tooLong.length > 1 ? ` ${counted(tooLong.length, 'pause')} ran over the target.` : '';
@@ -75,7 +88,7 @@ export const longestPause = {
       return `the longest is ${seconds(Math.max(...lengths))}`;
     });
     return {
-      level: gradePause(lengthOf(longest)),
+      level,
       detail: `Hands off for ${seconds(lengthOf(longest))} from ${clock(longest.startMs)}. ${target}${others}${note}`,
       moments: tooLong.length > 0 ? tooLong : [longest],
     };

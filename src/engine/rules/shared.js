@@ -6,6 +6,10 @@ export const notAssessed = (detail) => ({ level: 'NOT_ASSESSED', detail, moments
 
 export const moment = (t) => ({ startMs: t, endMs: t });
 
+/** The Critical step is only worth words once the target has been missed. */
+export const targetSentence = (level, target, critical) =>
+  level === 'MET' ? `Target ${target}.` : `Target ${target}; ${critical} is critical.`;
+
 /** A sentence for a figure that time away from the app went into. `figureWithout` gets that time in ms. */
 export function interruptionNote(awayMs, figureWithout) {
   if (awayMs === 0) return '';

@@ -4,11 +4,10 @@ import { clock, seconds } from '../../i18n/figures.js';
 import { TERMS } from '../../i18n/terms.js';
 import { gradePreShock } from '../grades.js';
 import { overlap } from '../sorted.js';
-import { interruptionNote, judgeDeadline, moment, notAssessed } from './shared.js';
+import { interruptionNote, judgeDeadline, moment, notAssessed, targetSentence } from './shared.js';
 
 const NO_SHOCK = 'No shock was logged.';
 const named = ({ number, t }) => `Shock ${number} at ${clock(t)}`;
-const follows = (shock, ...rhythms) => rhythms.includes(shock.rhythmCheck?.payload.rhythm);
 
 export const firstShock = {
   id: 'FIRST_SHOCK',
@@ -38,11 +37,16 @@ export const preShockPause = {
       if (shock.preMs === null)
         return notAssessed(`${named(shock)} had no compression before it in its arrest.`);
       const pause = { startMs: shock.t - shock.preMs, endMs: shock.t };
+      const level = gradePreShock(shock.preMs, settings);
       return {
-        level: gradePreShock(shock.preMs, settings),
+        level,
         detail:
           `${named(shock)} came ${seconds(shock.preMs)} after the last compression. ` +
-          `Target ${settings.preShockMaxSec} s or less; over ${settings.preShockMaxSec * 2} s is critical.` +
+          targetSentence(
+            level,
+            `${settings.preShockMaxSec} s or less`,
+            `over ${settings.preShockMaxSec * 2} s`,
+          ) +
           interruptionNote(overlap(interruptions, pause), (awayMs) => seconds(shock.preMs - awayMs)),
         moments: [pause],
       };
@@ -69,14 +73,14 @@ export const nonShockableShock = {
   basis: 'AHA, ERC: PEA and asystole are not shocked',
   targets: [],
   judge({ scenario }, { shocks }) {
-    const wrong = shocks.filter((shock) => follows(shock, 'PEA', 'ASYSTOLE'));
+    const wrong = shocks.filter((shock) => shock.isNonShockable);
     if (wrong.length > 0) return wrong.map(wrongShock);
     if (scenario !== 'PEA_ASYS') {
       return notAssessed(
         'In a VF/pVT scenario this flags only a shock after a logged PEA or asystole. There was none.',
       );
     }
-    const unclear = shocks.find((shock) => !follows(shock, 'VF', 'PVT'));
+    const unclear = shocks.find(({ rhythmCheck }) => !['VF', 'PVT'].includes(rhythmCheck?.payload.rhythm));
     if (unclear) return notAssessed(`${named(unclear)} did not follow a logged VF, pVT, PEA or asystole.`);
     const times = shocks.map(({ t }) => clock(t)).join(', ');
     return {

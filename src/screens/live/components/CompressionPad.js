@@ -13,7 +13,7 @@ import { running } from '../../../store/index.js';
 const { live } = TEXT;
 const LOOKS = {
   waiting: { fill: 'card', edge: 'accent', ink: 'accentInk', icon: 'hand-left-outline' },
-  compressing: { fill: 'accentFill', edge: 'accentFill', ink: 'onFill', icon: 'heart' },
+  compressing: { fill: 'chart', edge: 'chart', ink: 'onChart', icon: 'heart' },
   paused: { fill: 'warnFill', edge: 'warn', ink: 'warn', icon: 'pause' },
   overTarget: { fill: 'badFill', edge: 'bad', ink: 'bad', icon: 'alert-circle' },
 };

@@ -7,6 +7,7 @@ import UndoAction from '../../../components/running/UndoAction.js';
 import Words from '../../../components/Words.js';
 import { BORDER, GAP } from '../../../constants/layout.js';
 import useColours from '../../../hooks/useColours.js';
+import useRunningSizes from '../../../hooks/useRunningSizes.js';
 import { TEXT } from '../../../i18n/text.js';
 import { running, useRunning } from '../../../store/index.js';
 import CauseChoices from './CauseChoices.js';
@@ -14,17 +15,20 @@ import JoulesChoices from './JoulesChoices.js';
 import RhythmChoices from './RhythmChoices.js';
 
 const SHEETS = {
-  SHOCK: { title: TEXT.sheets.shock, Choices: JoulesChoices, height: 268 },
-  CHECK: { title: TEXT.sheets.rhythm, Choices: RhythmChoices, height: 180 },
-  HT: { title: TEXT.sheets.causes, Choices: CauseChoices, height: 272 },
+  SHOCK: { title: TEXT.sheets.shock, Choices: JoulesChoices, needs: { ADULT: 232, PAEDS: 264 } },
+  CHECK: { title: TEXT.sheets.rhythm, Choices: RhythmChoices, needs: { ADULT: 168, PAEDS: 168 } },
+  HT: { title: TEXT.sheets.causes, Choices: CauseChoices, needs: { ADULT: 272, PAEDS: 272 } },
 };
 const AT_ONCE = { timing: { duration: 0 } };
 
 export default function DetailSheet() {
   const sheet = useRunning((state) => state.sheet);
+  const group = useRunning((state) => state.session?.group);
+  const { sheetHeights } = useRunningSizes();
   const colours = useColours();
   if (!SHEETS[sheet?.kind]) return null;
-  const { title, Choices, height } = SHEETS[sheet.kind];
+  const { title, Choices, needs } = SHEETS[sheet.kind];
+  const height = sheetHeights.find((each) => each >= needs[group]) ?? sheetHeights.at(-1);
 
   // Each opening mounts its own Modalize, and closing unmounts it. A shared one loses a sheet that is opened
   // during its closing animation, which Check then Shock would do.
@@ -62,7 +66,7 @@ export default function DetailSheet() {
 }
 
 const styles = StyleSheet.create({
-  sheet: { flexShrink: 1, borderRadius: 14, borderWidth: BORDER },
+  sheet: { borderRadius: 14, borderWidth: BORDER },
   content: { flex: 1, gap: GAP, padding: 6 },
   title: { flex: 1, paddingLeft: 6 },
 });

@@ -1,12 +1,12 @@
 // The mini timeline: compressions against pauses over the last two minutes.
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
 import Drawing from '../../../components/Drawing.js';
-import { FRAME_PADDING } from '../../../components/running/RunningFrame.js';
-import { PAGE_WIDTH } from '../../../constants/layout.js';
+
 import { compressionBar, timeScale } from '../../../debrief/shapes.js';
 import useColours from '../../../hooks/useColours.js';
 import useReading from '../../../hooks/useReading.js';
+import useRunningSizes from '../../../hooks/useRunningSizes.js';
 import { TEXT } from '../../../i18n/text.js';
 import { useRunning } from '../../../store/index.js';
 import { STRIP_MS } from '../../../store/running.js';
@@ -14,7 +14,7 @@ import { STRIP_MS } from '../../../store/running.js';
 const HEIGHT = 16;
 
 export default function RecentStrip() {
-  const width = Math.min(useSafeAreaFrame().width, PAGE_WIDTH) - 2 * FRAME_PADDING;
+  const { width } = useRunningSizes();
   const segments = useRunning((state) => state.strip);
   const endMs = useReading(({ elapsedMs }) => Math.max(elapsedMs, STRIP_MS));
   const shapes = compressionBar(

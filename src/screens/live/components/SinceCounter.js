@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Glyph from '../../../components/Glyph.js';
 import Row from '../../../components/Row.js';
 import Words from '../../../components/Words.js';
-import { BORDER } from '../../../constants/layout.js';
+import { BORDER, COUNTER_HEIGHT } from '../../../constants/layout.js';
 import useColours from '../../../hooks/useColours.js';
 import useReading from '../../../hooks/useReading.js';
 import { clock } from '../../../i18n/figures.js';
@@ -54,7 +54,7 @@ export default function SinceCounter({ type }) {
 const styles = StyleSheet.create({
   counter: {
     flex: 1,
-    height: 56,
+    height: COUNTER_HEIGHT,
     alignItems: 'center',
     borderRadius: 12,
     borderWidth: BORDER,

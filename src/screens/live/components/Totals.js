@@ -2,7 +2,7 @@
 import { StyleSheet } from 'react-native';
 import Row from '../../../components/Row.js';
 import Words from '../../../components/Words.js';
-import { GAP } from '../../../constants/layout.js';
+import { GAP, TOTALS_HEIGHT } from '../../../constants/layout.js';
 import useReading from '../../../hooks/useReading.js';
 import { clock, seconds } from '../../../i18n/figures.js';
 import { TEXT } from '../../../i18n/text.js';
@@ -28,6 +28,6 @@ export default function Totals() {
 }
 
 const styles = StyleSheet.create({
-  row: { height: 19, justifyContent: 'space-around' },
+  row: { height: TOTALS_HEIGHT, justifyContent: 'space-around' },
   total: { flexGrow: 1, flexBasis: 80, textAlign: 'center' },
 });

@@ -1,0 +1,43 @@
+// What storage holds after given sessions, written by the app's own code.
+import { DEFAULT_TARGETS } from '../../src/constants/guidelines.js';
+import { endSession, newSession } from '../../src/engine/log.js';
+import { scoreSession, summaryOf } from '../../src/engine/score.js';
+import { buildTrack } from '../../src/engine/track.js';
+import { createArchive } from '../../src/services/storage/archive.js';
+import { createMemoryStorage } from '../../src/services/storage/memoryStorage.js';
+import { DEFAULT_SETTINGS } from '../../src/store/preferences.js';
+
+/** A recording in the replay format as a session, which is left running at its `endMs` if `isLive`. */
+export function sessionFrom(
+  recording,
+  { number = 0, startedAt = 1_799_000_000_000, label = '', isLive = false } = {},
+) {
+  const id = `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
+  const settings = { ...DEFAULT_TARGETS, ...recording.settings };
+  const { endMs, interruptions = [], checklist = {} } = recording;
+  const events = recording.events.map((event, i) => ({ id: i + 1, ...event }));
+  const session = {
+    ...newSession({ ...recording, id, label, startedAt, settings }),
+    taps: buildTrack({ ...recording, settings }).arrests.flatMap(({ taps }) => taps),
+    alive: { t: endMs, wallMs: startedAt + endMs },
+    ...{ events, interruptions, checklist },
+  };
+  return isLive ? session : endSession(session, endMs, 'FACILITATOR');
+}
+
+/** The records for `sessions`, oldest first, with the disclaimer accepted for `appVersion`. */
+export async function recordsFor(sessions, appVersion) {
+  const storage = createMemoryStorage();
+  const archive = createArchive(storage, () => {});
+  await archive.open();
+  archive.saveSettings({
+    ...DEFAULT_SETTINGS,
+    disclaimerAcceptedAt: '2027-01-01T09:00:00.000Z',
+    disclaimerVersion: appVersion,
+  });
+  for (const session of sessions) {
+    archive.saveSession(session, session.endMs === null ? undefined : summaryOf(scoreSession(session)));
+  }
+  await archive.settled();
+  return Object.fromEntries(storage.records);
+}
