@@ -64,7 +64,9 @@ function overview(session, score) {
     small(`${TEXT.disclaimer.title}. ${TEXT.disclaimer.statement}`),
     ...notes.map((note) => leaf('p', note, { class: 'warn' })),
     section(debrief.title, [
-      node('div', [metricTable(metrics.slice(0, 4)), metricTable(metrics.slice(4))], { class: 'metrics' }),
+      node('div', [metrics.slice(0, 2), metrics.slice(2, 5), metrics.slice(5)].map(metricTable), {
+        class: 'metrics',
+      }),
       leaf('p', counts.map(({ text }) => text).join(' · ')),
       ...takeaways.flatMap(({ title, text, level }) => [
         leaf('h3', title, { class: lookOf(level).ink }),

@@ -18,6 +18,7 @@ table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nu
 th, td { padding: 4px 8px 4px 0; text-align: left; vertical-align: top; white-space: pre-line }
 th, .small { font-size: 12px; color: ${c.inkSoft} }
 td { border-top: 1px solid ${c.border} }
+.metrics table { table-layout: fixed } .metrics table:first-child { width: 66.7% }
 .metrics td { padding: 0 8px 8px 0; border: 0; font-size: 18px; font-weight: 800 }
 .good { color: ${c.good} } .warn { color: ${c.warn} } .bad { color: ${c.bad} } .inkSoft { color: ${c.inkSoft} }
 figure { margin: 0 }

@@ -181,5 +181,5 @@ export function timelineOf(session, score, width) {
 /** The shape that marks a result's moments on one strip, or null if it has none there. */
 export function outline({ scale, top, bottom }, moments) {
   const d = boxes(moments, scale, top - 1, bottom + 2, 6);
-  return d ? { d, fill: 'accent', fillOpacity: 0.18, stroke: 'accentInk', strokeWidth: 2 } : null;
+  return d ? { d, fill: 'accent', fillOpacity: 0.25, stroke: 'accentInk', strokeWidth: 1.25 } : null;
 }

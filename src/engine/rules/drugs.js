@@ -62,6 +62,8 @@ export const epiInterval = {
     if (mistimed.length + neverGiven.length > 0) return [...mistimed, ...neverGiven];
 
     if (gaps.length === 0) return notAssessed('No arrest had a second dose, and none was overdue.');
+    const byLength = [...gaps].sort((a, b) => lengthOf(a) - lengthOf(b));
+    const range = [...new Set([byLength[0], byLength.at(-1)].map(shown))].join(' to ');
     const interrupted = gaps.filter((gap) => overlap(session.interruptions, gap) > 0);
     const notes = interrupted.map(
       (gap) => ` Gap before dose ${gap.number}.${stretchNote(session, gap, maxMs)}`,
@@ -69,7 +71,7 @@ export const epiInterval = {
     return {
       level: 'MET',
       detail:
-        `Doses at ${doses.map(({ t }) => clock(t)).join(', ')} were ${gaps.map(shown).join(', ')} apart; ` +
+        `${doses.length} doses from ${clock(doses[0].t)} to ${clock(doses.at(-1).t)} were ${range} apart; ` +
         `${target}${notes.join('')}`,
       moments: gaps,
     };
