@@ -1,6 +1,6 @@
 // A control that answers when the finger lands, whatever other fingers are doing, even on this same control.
-import { useLayoutEffect, useRef, useState } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import useColours from '../hooks/useColours.js';
 
@@ -13,22 +13,29 @@ function touchDown(press, shade) {
     .onBegin(({ absoluteX, absoluteY, pointerType }) => {
       // A key press also arrives as a click, which is where it is taken.
       if (pointerType !== PointerType.KEY) press.current(absoluteX, absoluteY);
-      shade.setValue(0.2);
+      shade.current?.(true);
     })
     .onTouchesDown(({ numberOfTouches, changedTouches: [touch] }) => {
       if (numberOfTouches > 1) press.current(touch.absoluteX, touch.absoluteY);
     })
-    .onFinalize(() => shade.setValue(0));
+    .onFinalize(() => shade.current?.(false));
+}
+
+/** The pressed look. It has its own state, so that a touch redraws nothing else. */
+function Shade({ ref }) {
+  const colours = useColours();
+  const [isDown, setDown] = useState(false);
+  useImperativeHandle(ref, () => setDown, []);
+  return isDown && <View style={[StyleSheet.absoluteFill, styles.shade, { backgroundColor: colours.ink }]} />;
 }
 
 export default function InstantControl({ onPress, style, children, ...props }) {
-  const colours = useColours();
   const press = useRef(onPress);
   useLayoutEffect(() => {
     press.current = onPress;
   });
-  const [shade] = useState(() => new Animated.Value(0));
-  // eslint-disable-next-line react-hooks/refs -- the gesture reads the ref when it is touched, not while rendering
+  const shade = useRef(null);
+  // eslint-disable-next-line react-hooks/refs -- the gesture reads the refs when it is touched, not while rendering
   const [gesture] = useState(() => touchDown(press, shade));
 
   // Keyboards and screen readers send a click that has no pointer behind it.
@@ -46,7 +53,7 @@ export default function InstantControl({ onPress, style, children, ...props }) {
         {...props}
       >
         {children}
-        <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colours.ink, opacity: shade }]} />
+        <Shade ref={shade} />
       </View>
     </GestureDetector>
   );
@@ -54,4 +61,5 @@ export default function InstantControl({ onPress, style, children, ...props }) {
 
 const styles = StyleSheet.create({
   control: { overflow: 'hidden', pointerEvents: 'box-only' },
+  shade: { opacity: 0.2 },
 });

@@ -4,20 +4,18 @@ import { useMemo } from 'react';
 import { PLACES } from '../constants/places.js';
 import useColours from '../hooks/useColours.js';
 import { TEXT } from '../i18n/text.js';
-import DisclaimerScreen from '../screens/launch/DisclaimerScreen.js';
 import OpeningScreen from '../screens/launch/OpeningScreen.js';
-import LiveScreen from '../screens/live/LiveScreen.js';
-import PostRoscScreen from '../screens/postRosc/PostRoscScreen.js';
 import { useLaunch, useRunning } from '../store/index.js';
 import HomeTabs from './HomeTabs.js';
+import { SCREENS } from './screens.js';
 import { Stack, STACK_OPTIONS } from './stack.js';
 
 const PAGE_TITLE = { formatter: () => TEXT.appName };
 
 function screenFor(stage, phase) {
-  if (stage === 'disclaimer') return { name: PLACES.disclaimer, component: DisclaimerScreen };
-  if (phase === 'live') return { name: PLACES.live, component: LiveScreen };
-  if (phase === 'rosc') return { name: PLACES.postRosc, component: PostRoscScreen };
+  if (stage === 'disclaimer') return { name: PLACES.disclaimer, getComponent: SCREENS.disclaimer };
+  if (phase === 'live') return { name: PLACES.live, getComponent: SCREENS.live };
+  if (phase === 'rosc') return { name: PLACES.postRosc, getComponent: SCREENS.postRosc };
   return { name: PLACES.tabs, component: HomeTabs };
 }
 

@@ -7,10 +7,9 @@ import { CSS_FONT } from '../constants/layout.js';
 import { PLACES } from '../constants/places.js';
 import useColours from '../hooks/useColours.js';
 import { TEXT } from '../i18n/text.js';
-import PreferencesScreen from '../screens/preferences/PreferencesScreen.js';
-import SetupScreen from '../screens/setup/SetupScreen.js';
 import { history } from '../store/index.js';
 import HistoryStack from './HistoryStack.js';
+import { SCREENS } from './screens.js';
 
 const Tabs = createBottomTabNavigator();
 
@@ -47,7 +46,7 @@ export default function HomeTabs() {
       screenOptions={options}
       initialRouteName={history.getState().justEnded ? PLACES.sessions : PLACES.run}
     >
-      <Tabs.Screen name={PLACES.run} component={SetupScreen} options={tab('run', 'timer')} />
+      <Tabs.Screen name={PLACES.run} getComponent={SCREENS.setup} options={tab('run', 'timer')} />
       <Tabs.Screen
         name={PLACES.sessions}
         component={HistoryStack}
@@ -56,7 +55,7 @@ export default function HomeTabs() {
       />
       <Tabs.Screen
         name={PLACES.settings}
-        component={PreferencesScreen}
+        getComponent={SCREENS.preferences}
         options={tab('settings', 'settings')}
       />
     </Tabs.Navigator>

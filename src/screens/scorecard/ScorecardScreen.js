@@ -2,13 +2,15 @@
 import { useState } from 'react';
 import Action from '../../components/Action.js';
 import Blank from '../../components/Blank.js';
+import Deferred from '../../components/Deferred.js';
 import DeleteQuestion from '../../components/DeleteQuestion.js';
 import Notice from '../../components/Notice.js';
 import Page from '../../components/Page.js';
 import { PLACES } from '../../constants/places.js';
 import { TEXT } from '../../i18n/text.js';
 import { history } from '../../store/index.js';
-import Debrief from './components/Debrief.js';
+import Evidence from './components/Evidence.js';
+import Overview from './components/Overview.js';
 import useExport from './hooks/useExport.js';
 import useScored from './hooks/useScored.js';
 
@@ -48,7 +50,14 @@ export default function ScorecardScreen({ route, navigation }) {
       }
       banner={failure && <Notice>{failure}</Notice>}
     >
-      {scored && <Debrief {...scored} />}
+      {scored && (
+        <>
+          <Overview {...scored} />
+          <Deferred>
+            <Evidence {...scored} />
+          </Deferred>
+        </>
+      )}
       {error && (
         <Blank
           icon="alert-circle-outline"

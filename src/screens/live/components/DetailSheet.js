@@ -1,7 +1,9 @@
 // The sheet that asks for joules, a rhythm or the Hs and Ts. It stops above the grid, so every control keeps working.
+import { useDeferredValue } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { Modalize } from 'react-native-modalize';
 import Action from '../../../components/Action.js';
+import Deferred from '../../../components/Deferred.js';
 import Row from '../../../components/Row.js';
 import UndoAction from '../../../components/running/UndoAction.js';
 import Words from '../../../components/Words.js';
@@ -26,7 +28,8 @@ export default function DetailSheet() {
   const group = useRunning((state) => state.session?.group);
   const { sheetHeights } = useRunningSizes();
   const colours = useColours();
-  if (!SHEETS[sheet?.kind]) return null;
+  // A sheet closes at once, but opens in slices, so that a compression tapped meanwhile is stamped on time.
+  if (useDeferredValue(sheet) !== sheet || !SHEETS[sheet?.kind]) return null;
   const { title, Choices, needs } = SHEETS[sheet.kind];
   const height = sheetHeights.find((each) => each >= needs[group]) ?? sheetHeights.at(-1);
 
@@ -46,19 +49,21 @@ export default function DetailSheet() {
       modalStyle={[styles.sheet, { backgroundColor: colours.card, borderColor: colours.accent }]}
       customRenderer={
         <Animated.View role="dialog" aria-label={title} style={styles.content}>
-          <Row gap={GAP}>
-            <Words kind="title" style={styles.title}>
-              {title}
-            </Words>
-            <UndoAction />
-            <Action
-              testID="sheet-close"
-              label={TEXT.live.close}
-              icon="close"
-              onPress={running.getState().closeSheet}
-            />
-          </Row>
-          <Choices />
+          <Deferred>
+            <Row gap={GAP}>
+              <Words kind="title" style={styles.title}>
+                {title}
+              </Words>
+              <UndoAction />
+              <Action
+                testID="sheet-close"
+                label={TEXT.live.close}
+                icon="close"
+                onPress={running.getState().closeSheet}
+              />
+            </Row>
+            <Choices />
+          </Deferred>
         </Animated.View>
       }
     />

@@ -1,4 +1,5 @@
 // The logged events, newest first. The only part of Live that stretches, and the place where toasts appear.
+import { useDeferredValue } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import LogLine from '../../../components/LogLine.js';
 import Panel from '../../../components/Panel.js';
@@ -13,7 +14,8 @@ const renderLine = ({ item: { t, text, caution, isAbsence } }) => (
 );
 
 export default function EventList() {
-  const lines = useLogLines();
+  // The toast confirms a touch at once, so the list can follow in slices that leave room for the next tap.
+  const lines = useDeferredValue(useLogLines());
   return (
     <Panel style={styles.panel}>
       {lines.length === 0 ? (

@@ -1,18 +1,19 @@
 // The report's own HTML, shown on request.
 import { useState } from 'react';
-import HTMLView from 'react-native-htmlview';
+
 import Action from '../../../components/Action.js';
 import Panel from '../../../components/Panel.js';
-import { reportOf } from '../../../debrief/report.js';
+
 import useColours from '../../../hooks/useColours.js';
 import { TEXT } from '../../../i18n/text.js';
-import { reportNodeRenderer } from '../utils/reportNodes.js';
 
 const { debrief } = TEXT;
 
-export default function ReportPreview({ session, score, strips }) {
+export default function ReportPreview(scored) {
   const [isOpen, setOpen] = useState(false);
   const colours = useColours();
+  // The HTML parser's tables are slow to set up, so they wait until the preview is asked for.
+  const Report = isOpen && require('./RenderedReport.js').default;
   return (
     <>
       <Action
@@ -24,11 +25,7 @@ export default function ReportPreview({ session, score, strips }) {
       />
       {isOpen && (
         <Panel testID="report-preview" style={{ borderColor: colours.accent }}>
-          <HTMLView
-            key={strips[0].width}
-            value={reportOf(session, score)}
-            renderNode={reportNodeRenderer(strips)}
-          />
+          <Report {...scored} />
         </Panel>
       )}
     </>

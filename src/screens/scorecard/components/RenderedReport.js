@@ -1,10 +1,12 @@
-// Turns the report's tags into the app's components. Left to itself, htmlview flattens tables and prints the head.
+// The report's HTML as the app's components. Left to itself, htmlview flattens tables and prints the head.
 // Every node is handled here, so it never loads an image or opens a link.
 import { unescape } from 'html-escaper';
 import { StyleSheet, View } from 'react-native';
+import HTMLView from 'react-native-htmlview';
 import Words from '../../../components/Words.js';
-import Table from '../components/Table.js';
-import Timeline from '../components/Timeline.js';
+import { reportOf } from '../../../debrief/report.js';
+import Table from './Table.js';
+import Timeline from './Timeline.js';
 
 const KINDS = { h1: 'page', h2: 'title', h3: 'strong', p: 'body' };
 
@@ -19,7 +21,7 @@ function tableOf({ children: [head, body] }) {
   };
 }
 
-export const reportNodeRenderer = (strips) =>
+const nodeRenderer = (strips) =>
   function renderNode(node, key, siblings, parent, renderChildren) {
     if (node.type !== 'tag' || node.name === 'head') return null;
     if (node.name === 'table') return <Table key={key} {...tableOf(node)} />;
@@ -40,6 +42,12 @@ export const reportNodeRenderer = (strips) =>
       </Words>
     );
   };
+
+export default function RenderedReport({ session, score, strips }) {
+  return (
+    <HTMLView key={strips[0].width} value={reportOf(session, score)} renderNode={nodeRenderer(strips)} />
+  );
+}
 
 const styles = StyleSheet.create({
   block: { gap: 4, paddingVertical: 4 },

@@ -1,0 +1,11 @@
+// Each screen's code runs when it is first shown, not at launch.
+
+export const SCREENS = {
+  disclaimer: () => require('../screens/launch/DisclaimerScreen.js').default,
+  setup: () => require('../screens/setup/SetupScreen.js').default,
+  live: () => require('../screens/live/LiveScreen.js').default,
+  postRosc: () => require('../screens/postRosc/PostRoscScreen.js').default,
+  scorecard: () => require('../screens/scorecard/ScorecardScreen.js').default,
+  history: () => require('../screens/history/HistoryScreen.js').default,
+  preferences: () => require('../screens/preferences/PreferencesScreen.js').default,
+};
