@@ -1,4 +1,4 @@
-// The bundled guideline figures and the fixed limits of the measurement. docs/rules.md gives each one's basis.
+// The bundled guideline figures and the fixed limits of the measurement.
 
 /** What Settings can change. A session copies these at Start. */
 export const DEFAULT_TARGETS = {

@@ -1,4 +1,4 @@
-// Runs a recorded session through the engine. docs/development.md describes the input and the output.
+// Runs a recorded session through the engine.
 import * as v from 'valibot';
 import { DEFAULT_TARGETS } from '../constants/guidelines.js';
 import { readLive } from './live.js';

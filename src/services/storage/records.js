@@ -1,4 +1,4 @@
-// Reading one stored record. docs/storage.md describes the format.
+// Reading one stored record.
 import * as v from 'valibot';
 
 export const FORMAT = 1;

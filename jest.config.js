@@ -1,0 +1,5 @@
+export default {
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/tests/**/*.test.js'],
+  transformIgnorePatterns: ['/node_modules/(?!expo/)'],
+};
