@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { replay } from '../src/engine/replay.js';
 
 const run = (parts) =>

@@ -96,6 +96,8 @@ test('check 11: a swipe deletes one of two sessions for good', async ({ app, pag
   const { y } = await app.centre(app.id('session-row').first());
   await app.fingers.down({ x: 330, y });
   for (let x = 310; x > 100; x -= 30) await app.fingers.move({ x, y }).then(() => app.wait(30));
+  // The finger rests before it lifts: Chromium takes a tap during a fling as the end of that fling.
+  await page.waitForTimeout(300);
   await app.fingers.up();
   await app.wait(1000);
   await app.press(app.id('session-delete').first(), 'confirm-yes');
