@@ -2,6 +2,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import Glyph from '../components/Glyph.js';
 import { CSS_FONT } from '../constants/layout.js';
 import { PLACES } from '../constants/places.js';
@@ -10,6 +11,9 @@ import { TEXT } from '../i18n/text.js';
 import { history } from '../store/index.js';
 import HistoryStack from './HistoryStack.js';
 import { SCREENS } from './screens.js';
+
+// Already on for phones. In a browser it takes a hidden tab's controls out of the keyboard's reach.
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator();
 
