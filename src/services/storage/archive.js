@@ -43,8 +43,7 @@ export function createArchive(device, onFailing) {
         await storage.multiRemove([...ids].flatMap(allKeys));
         const kept = index.filter((id) => !ids.has(id));
         if (eraseIndex && kept.length === 0) {
-          for (const key of indexRecord.keys) await storage.removeItem(key);
-          indexRecord.cleared();
+          await indexRecord.erase();
           index = kept;
         } else if (kept.length < index.length) await writeIndex(kept);
         eraseIndex = false;

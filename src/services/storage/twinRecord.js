@@ -7,8 +7,6 @@ export function createTwinRecord(storage, key, shape) {
   let writable = [];
 
   return {
-    keys,
-
     /** `value` is undefined if neither key has one. `fault` says what is wrong, if anything is. */
     async read() {
       const reads = await Promise.all(
@@ -29,8 +27,9 @@ export function createTwinRecord(storage, key, shape) {
       for (const each of writable) await storage.setItem(each, JSON.stringify(value));
     },
 
-    /** Call once both keys have been removed. */
-    cleared() {
+    /** The copy goes first: a copy with no original would read as a lost record. */
+    async erase() {
+      for (const each of [...keys].reverse()) await storage.removeItem(each);
       writable = keys;
     },
   };
