@@ -14,7 +14,7 @@ const LONGEST_SHOWN = 5;
 const orNone = (value, show) => (value === null || value === undefined ? none : show(value));
 const rating = (level) => orNone(level, () => ({ text: TEXT.level[level], level }));
 const interval = ({ gapMs, intoArrestMs }) =>
-  gapMs === null ? debrief.intoArrest(clock(intoArrestMs)) : clock(gapMs);
+  gapMs === null ? orNone(intoArrestMs, (ms) => debrief.intoArrest(clock(ms))) : clock(gapMs);
 
 /** The five longest, and any other that is over the target or has something in it. */
 function pauses(session, { pausesByLength }, log) {
