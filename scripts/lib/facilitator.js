@@ -1,4 +1,6 @@
 // Works the web build as a facilitator does: with fingers, on a clock that moves only when told to.
+import { createMemoryStorage } from '../../src/services/storage/memoryStorage.js';
+import { readHead, readSession } from '../../src/services/storage/sessionReader.js';
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },
@@ -26,6 +28,15 @@ export async function fingersOn(page) {
   };
 }
 
+const storedIn = (page) => page.evaluate(() => ({ ...localStorage }));
+
+/** The newest session, as the app would read it from the page's storage. */
+export async function storedSession(page) {
+  const storage = createMemoryStorage(await storedIn(page));
+  const [id] = JSON.parse(storage.records.get('sessions:index'));
+  return readSession(storage, await readHead(storage, id));
+}
+
 /** A check that finds ROSC logs the ROSC event too. A cause moves on by one state. */
 async function logEvent(app, type, { joules, rhythm, htCause } = {}) {
   if (type === 'ROSC') return;
@@ -45,6 +56,7 @@ export async function facilitator(page, url, { time = MORNING } = {}) {
 
   const app = {
     page,
+    url,
     fingers,
     id: (testID) => page.getByTestId(testID).filter({ visible: true }),
     wait: (ms) => page.clock.runFor(ms),
@@ -134,7 +146,7 @@ export async function facilitator(page, url, { time = MORNING } = {}) {
         isVisible ? 'visible' : 'hidden',
       ),
 
-    stored: () => page.evaluate(() => ({ ...localStorage })),
+    stored: () => storedIn(page),
 
     /** Replaces what is stored and opens the app on it. */
     async reopenWith(records) {

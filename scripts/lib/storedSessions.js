@@ -1,4 +1,5 @@
 // What storage holds after given sessions, written by the app's own code.
+import { readFileSync } from 'node:fs';
 import { DEFAULT_TARGETS } from '../../src/constants/guidelines.js';
 import { endSession, newSession } from '../../src/engine/log.js';
 import { scoreSession, summaryOf } from '../../src/engine/score.js';
@@ -6,6 +7,8 @@ import { buildTrack } from '../../src/engine/track.js';
 import { createArchive } from '../../src/services/storage/archive.js';
 import { createMemoryStorage } from '../../src/services/storage/memoryStorage.js';
 import { DEFAULT_SETTINGS } from '../../src/store/preferences.js';
+
+export const APP_VERSION = JSON.parse(readFileSync('app.json', 'utf8')).expo.version;
 
 /** A recording in the replay format as a session, which is left running at its `endMs` if `isLive`. */
 export function sessionFrom(
@@ -25,15 +28,15 @@ export function sessionFrom(
   return isLive ? session : endSession(session, endMs, 'FACILITATOR');
 }
 
-/** The records for `sessions`, oldest first, with the disclaimer accepted for `appVersion`. */
-export async function recordsFor(sessions, appVersion) {
+/** The records for `sessions`, oldest first, with the disclaimer accepted. */
+export async function recordsFor(sessions) {
   const storage = createMemoryStorage();
   const archive = createArchive(storage, () => {});
   await archive.open();
   archive.saveSettings({
     ...DEFAULT_SETTINGS,
     disclaimerAcceptedAt: '2027-01-01T09:00:00.000Z',
-    disclaimerVersion: appVersion,
+    disclaimerVersion: APP_VERSION,
   });
   for (const session of sessions) {
     archive.saveSession(session, session.endMs === null ? undefined : summaryOf(scoreSession(session)));
