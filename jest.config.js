@@ -4,6 +4,10 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/native/*.test.js'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/tests/support/nativeModules.js'],
+  // As Metro does it, with the React Compiler.
+  transform: {
+    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform, supportsReactCompiler: true } }],
+  },
   transformIgnorePatterns: ['/node_modules/(?!@?react-native|@?expo|@react-navigation)'],
 });
 
