@@ -21,12 +21,12 @@ function touchDown(press, shade) {
     .onFinalize(() => shade.current?.(false));
 }
 
-/** The pressed look. It has its own state, so that a touch redraws nothing else. */
+/** The pressed look. It has its own state, so that a touch redraws nothing else and lays nothing out. */
 function Shade({ ref }) {
   const colours = useColours();
   const [isDown, setDown] = useState(false);
   useImperativeHandle(ref, () => setDown, []);
-  return isDown && <View style={[StyleSheet.absoluteFill, styles.shade, { backgroundColor: colours.ink }]} />;
+  return <View style={[styles.shade, isDown && { backgroundColor: colours.ink }]} />;
 }
 
 export default function InstantControl({ onPress, style, children, ...props }) {
@@ -52,8 +52,8 @@ export default function InstantControl({ onPress, style, children, ...props }) {
         style={[styles.control, style]}
         {...props}
       >
-        {children}
         <Shade ref={shade} />
+        {children}
       </View>
     </GestureDetector>
   );
@@ -61,5 +61,5 @@ export default function InstantControl({ onPress, style, children, ...props }) {
 
 const styles = StyleSheet.create({
   control: { overflow: 'hidden', pointerEvents: 'box-only' },
-  shade: { opacity: 0.2 },
+  shade: { position: 'absolute', inset: 0, opacity: 0.2 },
 });

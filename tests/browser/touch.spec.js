@@ -1,5 +1,7 @@
 // No tap is lost, no double tap acts twice, and nothing moves.
-import { PHONE, SMALL, storedSession } from '../../scripts/lib/facilitator.js';
+import { MORNING, PHONE, SMALL, storedSession } from '../../scripts/lib/facilitator.js';
+import { simulatedCode } from '../../scripts/lib/simulate.js';
+import { recordsFor, sessionFrom } from '../../scripts/lib/storedSessions.js';
 import { expect, test } from '../support/browserApp.js';
 
 const typesLogged = async (page) => (await storedSession(page)).events.map(({ type }) => type);
@@ -74,6 +76,19 @@ test('an early dose is cautioned at once, and ROSC can be undone from Post-ROSC'
   await app.touch('log-CHECK', 'rhythm-ROSC', 'undo');
   await expect(app.id('compress')).toBeVisible();
   expect(await typesLogged(page)).toEqual(['EPI', 'EPI']);
+});
+
+test('the event list shows the newest first, and scrolls back to the oldest', async ({ app }) => {
+  const session = sessionFrom(simulatedCode(60), { isLive: true, startedAt: MORNING - 3_600_000 });
+  await app.reopenWith(await recordsFor([session]));
+  await app.touch('log-LIDO');
+  const list = app.id('live-events');
+  await expect(list).toHaveText(/^60:00Lidocaine/);
+  await expect(async () => {
+    await list.evaluate((element) => element.scrollBy(0, 400));
+    await app.wait(200);
+    await expect(list.getByText('Leader assigned')).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
 });
 
 test('the keyboard works the controls, once for each press', async ({ live: app, page }) => {

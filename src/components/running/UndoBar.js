@@ -1,13 +1,15 @@
 // The toast that confirms the last event and offers Undo.
 import { StyleSheet, View } from 'react-native';
+import { TOUCH_SIZE } from '../../constants/layout.js';
 import { lookOf } from '../../constants/palette.js';
 import useColours from '../../hooks/useColours.js';
 import useLogLines from '../../hooks/useLogLines.js';
 import { useRunning } from '../../store/index.js';
+import Deferred from '../Deferred.js';
 import Glyph from '../Glyph.js';
 import Row from '../Row.js';
-import UndoAction from './UndoAction.js';
 import Words from '../Words.js';
+import UndoAction from './UndoAction.js';
 
 export default function UndoBar() {
   const colours = useColours();
@@ -30,12 +32,14 @@ export default function UndoBar() {
           </Words>
         )}
       </View>
-      <UndoAction />
+      <Deferred>
+        <UndoAction />
+      </Deferred>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { borderRadius: 10, paddingLeft: 10 },
+  bar: { minHeight: TOUCH_SIZE, borderRadius: 10, paddingLeft: 10 },
   text: { flex: 1 },
 });

@@ -1,7 +1,5 @@
 // The 2×5 grid of events, in fixed places.
-
 import Tiles from '../../../components/Tiles.js';
-
 import { GRID_EVENTS } from '../../../constants/vocabulary.js';
 import useRunningSizes from '../../../hooks/useRunningSizes.js';
 import GridKey from './GridKey.js';

@@ -1,17 +1,13 @@
 // The logged events, newest first. The only part of Live that stretches, and the place where toasts appear.
 import { useDeferredValue } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import LogLine from '../../../components/LogLine.js';
+import { StyleSheet, View } from 'react-native';
 import Panel from '../../../components/Panel.js';
 import UndoBar from '../../../components/running/UndoBar.js';
 import SaveFailures from '../../../components/SaveFailures.js';
 import Words from '../../../components/Words.js';
 import useLogLines from '../../../hooks/useLogLines.js';
 import { TEXT } from '../../../i18n/text.js';
-
-const renderLine = ({ item: { t, text, caution, isAbsence } }) => (
-  <LogLine {...{ t, text, caution, isAbsence }} />
-);
+import NewestLines from './NewestLines.js';
 
 export default function EventList() {
   // The toast confirms a touch at once, so the list can follow in slices that leave room for the next tap.
@@ -23,16 +19,7 @@ export default function EventList() {
           {TEXT.live.noEvents}
         </Words>
       ) : (
-        <FlatList
-          testID="live-events"
-          role="log"
-          aria-label={TEXT.live.events}
-          tabIndex={0}
-          data={lines}
-          renderItem={renderLine}
-          windowSize={3}
-          strictMode
-        />
+        <NewestLines lines={lines} />
       )}
       <View style={styles.toasts}>
         <SaveFailures only="sessions" />

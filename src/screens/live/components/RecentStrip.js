@@ -1,8 +1,6 @@
 // The mini timeline: compressions against pauses over the last two minutes.
 import { StyleSheet, View } from 'react-native';
-
 import Drawing from '../../../components/Drawing.js';
-
 import { compressionBar, timeScale } from '../../../debrief/shapes.js';
 import useColours from '../../../hooks/useColours.js';
 import useReading from '../../../hooks/useReading.js';
