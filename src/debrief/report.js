@@ -1,6 +1,7 @@
 // The exported report: one HTML file with no scripts and nothing outside it. All text is escaped where it enters.
 import { escape } from 'html-escaper';
 import { lookOf, PALETTES } from '../constants/palette.js';
+import { sum } from '../engine/sorted.js';
 import { dateForFile } from '../i18n/dates.js';
 import { clock } from '../i18n/figures.js';
 import { TEXT } from '../i18n/text.js';
@@ -34,7 +35,7 @@ const cell = (content) =>
     : leaf('td', content.text ?? content);
 
 function table({ columns, widths, rows }) {
-  const total = widths.reduce((a, b) => a + b);
+  const total = sum(widths, (width) => width);
   const heads = columns.map((title, i) =>
     leaf('th', title, { width: `${Math.round((100 * widths[i]) / total)}%` }),
   );

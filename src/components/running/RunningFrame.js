@@ -1,7 +1,6 @@
 // The frame of Live and Post-ROSC: a top that dialogs may cover, a row of controls, and the bottom third.
 import { useEffect } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-
 import { GAP, SECTION_GAP } from '../../constants/layout.js';
 import useColours from '../../hooks/useColours.js';
 import { FixedLayoutContext } from '../../hooks/useFixedLayout.js';

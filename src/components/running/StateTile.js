@@ -1,7 +1,7 @@
 // A control that names a thing and shows the state it is in: a reversible cause, or a checklist item.
 import { StyleSheet } from 'react-native';
 import { BORDER } from '../../constants/layout.js';
-import { lookOf } from '../../constants/palette.js';
+import { groundOf, lookOf } from '../../constants/palette.js';
 import useColours from '../../hooks/useColours.js';
 import Control from '../Control.js';
 import Glyph from '../Glyph.js';
@@ -11,11 +11,8 @@ import Words from '../Words.js';
 export default function StateTile({ title, state, level, icon, lines = 1, ...props }) {
   const colours = useColours();
   const look = lookOf(level);
-  const ground = level
-    ? { backgroundColor: colours[look.fill], borderColor: colours[look.ink] }
-    : { backgroundColor: colours.card, borderColor: colours.border };
   return (
-    <Control label={`${title}, ${state}`} style={[styles.tile, ground]} {...props}>
+    <Control label={`${title}, ${state}`} style={[styles.tile, groundOf(level, colours)]} {...props}>
       <Words kind="label" numberOfLines={lines} style={styles.title}>
         {title}
       </Words>

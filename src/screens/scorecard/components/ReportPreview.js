@@ -1,9 +1,7 @@
 // The report's own HTML, shown on request.
 import { useState } from 'react';
-
 import Action from '../../../components/Action.js';
 import Panel from '../../../components/Panel.js';
-
 import useColours from '../../../hooks/useColours.js';
 import { TEXT } from '../../../i18n/text.js';
 
