@@ -53,7 +53,10 @@ const turns = ({ settings }, score) => ({
 function energy({ joules, isNonShockable, rhythmCheck }) {
   const text = joules === null ? debrief.notRecorded : `${joules} J`;
   if (!isNonShockable) return text;
-  return { text: `${text}\n${TEXT.rhythm[rhythmCheck.payload.rhythm]}`, level: 'CRITICAL' };
+  return {
+    text: `${text}\n${debrief.shocks.givenIn(TEXT.rhythm[rhythmCheck.payload.rhythm])}`,
+    level: 'CRITICAL',
+  };
 }
 
 const shocks = ({ settings }, score) => ({

@@ -82,7 +82,8 @@ export const DEBRIEF_TEXT = {
     title: 'Shocks',
     columns: ['Time', 'Joules', 'Pre-shock', 'Post-shock', 'Rating'],
     empty: 'No shock was logged.',
-    note: 'The rating is for the pre-shock pause.',
+    givenIn: (rhythm) => `in ${rhythm}`,
+    note: 'The rating is for the pre-shock pause. Joules are not graded.',
   },
   doses: {
     title: 'Epinephrine',

@@ -86,6 +86,11 @@ test('stacked shocks: each is timed from the last compression, and the pause lis
   expect(card.flags).toContain('ANTIARRHYTHMIC:CAUTION');
 });
 
+test('a shock in PEA is marked in the shock table, though its pause was short', () => {
+  const events = [check(1000, 'PEA'), event(4000, 'SHOCK', { joules: 50 })];
+  expect(scorecard({ taps: [0], events }).shocks).toEqual(['0:04 | 50 J\nin PEA | 4.0 s | — | Met']);
+});
+
 test('PEA that turns into VF: the shock is right, and the 2-minute rule does not apply', () => {
   const card = scorecard({
     scenario: 'PEA_ASYS',
