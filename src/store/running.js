@@ -72,7 +72,12 @@ export function createRunning({ archive, clock, haptics, newId, preferences, his
         if (!get().session) return;
         const t = keeper.stamp();
         if (t !== null && (phase === 'any' || phase === get().phase)) action(get().session, t, ...args);
+        // A touch may be delivered just after the app has left. The absence then begins with that touch.
+        if (!get().inForeground) keeper.leave();
       };
+
+    /** Under the long-absence question, a touch that ends the session must not first resume it. */
+    const ending = (action) => () => (get().sheet?.kind === 'AWAY' ? get().endAtLastActivity() : action());
 
     /** Saves a change to the log. If `event` is its last, that can be undone for the next five seconds. */
     function record(session, t, event = session.events.at(-1)) {
@@ -159,16 +164,20 @@ export function createRunning({ archive, clock, haptics, newId, preferences, his
 
       rearrest: touch('rosc', (session, t) => record(log.addEvent(session, t, 'REARREST'), t)),
 
-      askToEnd: touch('live', (session, t) => {
-        if (get().sheet?.kind !== 'END') set({ sheet: { kind: 'END', t } });
-      }),
+      askToEnd: ending(
+        touch('live', (session, t) => {
+          if (get().sheet?.kind !== 'END') set({ sheet: { kind: 'END', t } });
+        }),
+      ),
 
       confirmEnd() {
         const { session, sheet } = get();
         if (sheet?.kind === 'END') finish(log.endSession(session, sheet.t, 'FACILITATOR'));
       },
 
-      finishAfterRosc: touch('rosc', (session, t) => finish(log.endSession(session, t, 'FACILITATOR'))),
+      finishAfterRosc: ending(
+        touch('rosc', (session, t) => finish(log.endSession(session, t, 'FACILITATOR'))),
+      ),
 
       resume: () => get().session && keeper.comeBack({ ask: false }),
 

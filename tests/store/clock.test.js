@@ -43,6 +43,24 @@ test('a sleep that stops the monotonic clock is timed by the wall clock', async 
   expect([absences(app), app.now().session.taps.at(-1)]).toEqual([[[10_000, 310_000]], 310_500]);
 });
 
+test('a touch delivered just after the app has left does not hide the absence', async () => {
+  app.setForeground(false);
+  await app.tap(1, 250);
+  shiftWallClock(45_000);
+  app.setForeground(true);
+  expect([app.now().session.taps.at(-1), absences(app)]).toEqual([10_250, [[10_250, 55_250]]]);
+});
+
+test('an absence under the End confirmation is not part of the session', async () => {
+  app.askToEnd();
+  await app.wait(500);
+  app.setForeground(false);
+  await app.wait(45_000);
+  app.setForeground(true);
+  app.confirmEnd();
+  expect(ended(app)).toMatchObject({ endMs: 10_000, interruptions: [] });
+});
+
 test('a clock set back while away never turns time backwards', async () => {
   app.setForeground(false);
   await app.wait(8000);
@@ -87,6 +105,20 @@ describe('after more than 30 minutes away', () => {
     back.resume();
     expect([back.now().sheet, absences(back)]).toEqual([null, [[10_000, HOUR + 15_000]]]);
   });
+
+  test.each(['askToEnd', 'finishAfterRosc'])(
+    '%s ends at the last activity, without resuming',
+    async (end) => {
+      if (end === 'finishAfterRosc') {
+        app.logEvent('CHECK');
+        app.chooseRhythm('ROSC');
+      }
+      await app.wait();
+      const back = await app.killAndReopen(HOUR);
+      back[end]();
+      expect(ended(back)).toMatchObject({ endMs: 10_000, interruptions: [] });
+    },
+  );
 
   test('"End at last activity" leaves the absence out, even after a second kill', async () => {
     await app.wait(9000);
