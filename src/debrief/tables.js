@@ -1,9 +1,9 @@
 // The debrief's tables, as text that the scorecard and the report both lay out.
 // A table is { title, columns, widths, rows, empty, note }. A cell is text, or { text, level } when it is graded.
-import { DEFAULT_TARGETS, PAUSE_MET_MS } from '../constants/guidelines.js';
+import { DEFAULT_TARGETS, FIRST_EPI_MS, FIRST_SHOCK_MS, PAUSE_MET_MS } from '../constants/guidelines.js';
 import { CHECKLIST } from '../constants/vocabulary.js';
 import { gradeCcf, gradeEpiGap, gradeMeanRate, gradePause, gradePreShock } from '../engine/grades.js';
-import { lengthOf } from '../engine/sorted.js';
+import { lengthOf, overlap } from '../engine/sorted.js';
 import { clock, clockAgainst, percent, roughly, seconds } from '../i18n/figures.js';
 import { TARGET_KEYS, targetWithUnit } from '../i18n/targetFields.js';
 import { TEXT } from '../i18n/text.js';
@@ -39,10 +39,16 @@ function pauses(session, { pausesByLength }, log) {
   };
 }
 
-const turns = ({ settings }, score) => ({
+function turnName({ number, ...turn }, interruptions) {
+  const awayMs = overlap(interruptions, turn);
+  const lines = [debrief.compressor(number), debrief.turns.from(clock(turn.startMs))];
+  return [...lines, ...(awayMs > 0 ? [debrief.interrupted(roughly(awayMs))] : [])].join('\n');
+}
+
+const turns = ({ settings, interruptions }, score) => ({
   widths: [5, 2.6, 3.2, 2.6],
-  rows: score.turns.map(({ number, startMs, measuredMs, ccf, rate }) => [
-    `${debrief.compressor(number)}\n${debrief.turns.from(clock(startMs))}`,
+  rows: score.turns.map(({ measuredMs, ccf, rate, ...turn }) => [
+    turnName(turn, interruptions),
     clock(measuredMs),
     orNone(ccf, () => ({ text: `${percent(ccf, settings)} %`, level: gradeCcf(ccf, settings) })),
     orNone(rate, () => ({ text: String(rate), level: gradeMeanRate(rate, settings) })),
@@ -63,7 +69,7 @@ const shocks = ({ settings }, score) => ({
   widths: [2, 3.3, 2.2, 2.2, 3.2],
   rowId: 'shock-row',
   rows: score.shocks.map(({ t, preMs, postMs, ...shock }) => [
-    clock(t),
+    clockAgainst(t, FIRST_SHOCK_MS),
     energy(shock),
     orNone(preMs, seconds),
     orNone(postMs, seconds),
@@ -75,7 +81,11 @@ function doses({ settings }, score) {
   const gap = (ms) => [clockAgainst(ms, settings.epiMaxSec * 1000), rating(gradeEpiGap(ms, settings))];
   const given = score.doses.map(({ number, t, gapMs }) => ({
     t,
-    cells: [String(number), clock(t), ...(gapMs === null ? [debrief.firstInArrest, none] : gap(gapMs))],
+    cells: [
+      String(number),
+      clockAgainst(t, FIRST_EPI_MS),
+      ...(gapMs === null ? [debrief.firstInArrest, none] : gap(gapMs)),
+    ],
   }));
   const overdue = score.openEpiGaps
     .filter((open) => gradeEpiGap(lengthOf(open), settings) === 'CRITICAL')

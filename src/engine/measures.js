@@ -4,7 +4,7 @@ import { ofType } from './arrests.js';
 import { paceBetween, steadyIntervals } from './rate.js';
 import { countUpTo, lengthOf, overlap, sum } from './sorted.js';
 import { buildTrack, fractionOf, segmentsOf, totalsOf } from './track.js';
-import { causesOf, openEpiGaps, seriesOf, shocksOf } from './treatments.js';
+import { causesOf, epiGapsAcrossRosc, openEpiGaps, seriesOf, shocksOf } from './treatments.js';
 
 const RATE_STRETCH_MS = 10_000;
 
@@ -35,6 +35,7 @@ export function measureSession(session) {
     shocks: shocksOf(events, track),
     doses: seriesOf(events, 'EPI'),
     openEpiGaps: openEpiGaps(events, endMs),
+    epiGapsAcrossRosc: epiGapsAcrossRosc(events, endMs),
     checks: seriesOf(events, 'CHECK'),
     switches: seriesOf(events, 'SWITCH'),
     causes: causesOf(events),

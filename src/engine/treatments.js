@@ -44,13 +44,30 @@ export function seriesOf(events, type) {
   }));
 }
 
+const closeOf = ({ roscMs }, endMs) => ({
+  endMs: roscMs ?? endMs,
+  closedBy: roscMs === null ? 'End' : 'ROSC',
+});
+
 /** The stretch from each arrest's last dose of epinephrine to its ROSC or to End. */
 export function openEpiGaps(events, endMs) {
-  return splitArrests(events).flatMap(({ events: logged, roscMs }) => {
-    const dose = lastOfType(logged, 'EPI');
-    return dose
-      ? [{ startMs: dose.t, endMs: roscMs ?? endMs, closedBy: roscMs === null ? 'End' : 'ROSC' }]
-      : [];
+  return splitArrests(events).flatMap((arrest) => {
+    const dose = lastOfType(arrest.events, 'EPI');
+    return dose ? { startMs: dose.t, ...closeOf(arrest, endMs) } : [];
+  });
+}
+
+/** For each re-arrest after a dose, the stretch from that dose to the next, or to the arrest's ROSC or End. */
+export function epiGapsAcrossRosc(events, endMs) {
+  let lastDose;
+  return splitArrests(events).flatMap((arrest) => {
+    const [before, doses] = [lastDose, ofType(arrest.events, 'EPI')];
+    lastDose = doses.at(-1) ?? lastDose;
+    if (!before) return [];
+    return {
+      startMs: before.t,
+      ...(doses[0] ? { endMs: doses[0].t, closedBy: 'the next' } : closeOf(arrest, endMs)),
+    };
   });
 }
 

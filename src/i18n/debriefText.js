@@ -83,7 +83,7 @@ export const DEBRIEF_TEXT = {
     columns: ['Time', 'Joules', 'Pre-shock', 'Post-shock', 'Rating'],
     empty: 'No shock was logged.',
     givenIn: (rhythm) => `in ${rhythm}`,
-    note: 'The rating is for the pre-shock pause. Joules are not graded.',
+    note: 'The rating is for the pre-shock pause, timed from the last tap. Other pauses begin 0.6 s after it. Joules are not graded.',
   },
   doses: {
     title: 'Epinephrine',

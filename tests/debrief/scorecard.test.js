@@ -68,7 +68,11 @@ test('three ROSCs: only the arrests are measured, each by itself', () => {
     ['0:30', '7:10', '13:50'].map((t, i) => `${i + 1} | ${t} | first in arrest | —`),
   );
   expect(card.checks.at(-1)).toBe('14:22 | ROSC | 1:02 into arrest');
-  expect(card.notAssessed.EPI_INTERVAL).toBe('No arrest had a second dose, and none was overdue.');
+  expect(card.notAssessed.EPI_INTERVAL).toBe(
+    'No arrest had a second dose, or lasted over 5:00 after a dose given in it. ' +
+      'The 6:40 from the dose at 0:30 to the next spans a ROSC and is not graded. ' +
+      'The 6:40 from the dose at 7:10 to the next spans a ROSC and is not graded.',
+  );
 });
 
 test('stacked shocks: each is timed from the last compression, and the pause lists all three', () => {
@@ -89,6 +93,32 @@ test('stacked shocks: each is timed from the last compression, and the pause lis
 test('a shock in PEA is marked in the shock table, though its pause was short', () => {
   const events = [check(1000, 'PEA'), event(4000, 'SHOCK', { joules: 50 })];
   expect(scorecard({ taps: [0], events }).shocks).toEqual(['0:04 | 50 J\nin PEA | 4.0 s | — | Met']);
+});
+
+test('a turn that an interruption fell in says so', () => {
+  const card = scorecard({
+    taps: [...steady(0, 60_000), ...steady(75_000, 90_000)],
+    events: each('SWITCH', 55_000),
+    interruptions: [{ startMs: 60_000, endMs: 74_000 }],
+    endMs: 90_000,
+  });
+  expect(card.turns).toEqual([
+    'Compressor 1\nfrom 0:00 | 0:55 | 100 % | 120',
+    'Compressor 2\nfrom 0:55\napp interrupted 14 s | 0:35 | 58 % | 120',
+  ]);
+});
+
+test('a time just past its deadline shows tenths in the tables too', () => {
+  const card = scorecard({ events: [event(120_400, 'SHOCK'), event(300_400, 'EPI')] });
+  expect([card.shocks[0], card.doses[0]]).toEqual([
+    expect.stringMatching(/^2:00\.4 /),
+    expect.stringMatching(/^1 \| 5:00\.4 /),
+  ]);
+});
+
+test('a pause lists an event logged in the 0.6 s after the last tap', () => {
+  const card = scorecard({ taps: [0, 9000], events: each('EPI', 300), endMs: 9000 });
+  expect(card.pauses).toEqual(['0:00 | 8.4 s | Epinephrine 1']);
 });
 
 test('PEA that turns into VF: the shock is right, and the 2-minute rule does not apply', () => {

@@ -31,3 +31,8 @@ test('ROSC silences the banners; Re-arrest restarts checks and switches but not 
     since: { EPI: 195_000, CHECK: 5000, SWITCH: 5000 },
   });
 });
+
+test('each counter runs from its own event', () => {
+  const events = [event(1000, 'EPI'), check(2000, 'VF'), event(3000, 'SWITCH')];
+  expect(liveAt(scored({ events }).session, 10_000).since).toEqual({ EPI: 9000, CHECK: 8000, SWITCH: 7000 });
+});

@@ -71,6 +71,11 @@ test('the pause that holds an absence is marked with its length', () => {
   ]);
 });
 
+test('an absence is cut at End', () => {
+  const { segments } = run({ taps: [0], interruptions: [{ startMs: 1000, endMs: 30_000 }], endMs: 9000 });
+  expect(segments.at(-1).interruptedMs).toBe(8000);
+});
+
 test('each compressor’s turn has its own CCF and rate', () => {
   const { score } = scored({
     taps: [...steady(0, 60_000), ...steady(70_000, 100_000, 400)],

@@ -16,6 +16,22 @@ test('the mean rate leaves out pauses, missed taps and stray taps', () => {
   expect(run({ taps }).meanRate).toBe(120);
 });
 
+test.each([
+  ['keeps an interval just under 1.5 times the median', [500, 500, 749, 500, 500], {}, 109],
+  ['drops one of exactly 1.5 times', [500, 500, 750, 500, 500], {}, 120],
+  ['drops one of exactly half', [500, 500, 250, 500, 500], {}, 120],
+  [
+    'takes the median of nine',
+    [...Array(6).fill(500), ...Array(4).fill(1000), ...Array(6).fill(500)],
+    {},
+    120,
+  ],
+  ['leaves out pauses by the session’s own threshold', [3000, 3000, 3000], { pauseThresholdMs: 3000 }, 20],
+])('the pace %s', (_, gaps, settings, meanRate) => {
+  const taps = gaps.reduce((times, gap) => [...times, times.at(-1) + gap], [0]);
+  expect(run({ taps, settings }).meanRate).toBe(meanRate);
+});
+
 test('a mean rate needs three intervals', () => {
   expect(run({ taps: [0, 500, 1000] }).meanRate).toBeNull();
   expect(run({ taps: [0, 500, 1000, 1500] }).meanRate).toBe(120);

@@ -28,6 +28,13 @@ describe.each([
   ['EPI_INTERVAL', 300_000, undefined, 'CRITICAL', (t) => ({ events: [event(0, 'EPI'), event(t, 'ROSC')] })],
   ['PRE_SHOCK_PAUSE', 10_000, 'MET', 'CAUTION', (t) => ({ taps: [0], ...at('SHOCK', t) })],
   ['PRE_SHOCK_PAUSE', 20_000, 'CAUTION', 'CRITICAL', (t) => ({ taps: [0], ...at('SHOCK', t) })],
+  [
+    'PRE_SHOCK_PAUSE',
+    10_000,
+    'CAUTION',
+    'CRITICAL',
+    (t) => ({ taps: [0], ...at('SHOCK', t), settings: { preShockMaxSec: 5 } }),
+  ],
   ['LONGEST_PAUSE', 10_600, 'MET', 'CAUTION', (endMs) => ({ taps: [0], endMs })],
   ['LONGEST_PAUSE', 20_600, 'CAUTION', 'CRITICAL', (endMs) => ({ taps: [0], endMs })],
   ['CCF', 8250, 'MET', 'CAUTION', (endMs) => ({ taps: SLOW_TAPS, endMs })],
@@ -117,4 +124,50 @@ test('a changed target regrades its own rule, and only that rule calls its basis
   expect(score.flags.filter(({ basis }) => basis.startsWith('Local target'))).toMatchObject([
     { ruleId: 'RATE' },
   ]);
+});
+
+test('a changed pause threshold makes the rules on pauses local', () => {
+  const { score } = scored({ taps: [0, 4500], endMs: 4500, settings: { pauseThresholdMs: 5000 } });
+  expect(score.flags.filter(({ basis }) => basis.startsWith('Local target'))).toMatchObject([
+    { ruleId: 'CCF', level: 'MET' },
+    { ruleId: 'LONGEST_PAUSE', level: 'MET' },
+  ]);
+});
+
+test.each([
+  [750, 'Mean rate 80/min, too slow;'],
+  [400, 'Mean rate 150/min, too fast;'],
+])('taps %d ms apart read "%s"', (gapMs, words) => {
+  expect(detailOf(run({ taps: steady(0, 30_000, gapMs) }), 'RATE')).toContain(words);
+});
+
+test('what was never logged gives the whole absence, and the session without it', () => {
+  const result = run({ interruptions: [{ startMs: 30_000, endMs: 630_000 }], endMs: 660_000 });
+  for (const ruleId of ['FIRST_SHOCK', 'LEADER']) {
+    expect(detailOf(result, ruleId)).toContain(
+      'for 10:00 min of this time. Without that, none was logged in 1:00.',
+    );
+  }
+});
+
+test('an absence among the pauses that ran over is named, though it is not the longest', () => {
+  const result = run({
+    taps: [0, 18_000, 33_000],
+    interruptions: [{ startMs: 19_000, endMs: 33_000 }],
+    endMs: 33_000,
+  });
+  expect(detailOf(result, 'LONGEST_PAUSE')).toMatch(
+    /2 pauses ran over.*14 s.*the longest is 17\.4 s and 1 ran over\.$/,
+  );
+});
+
+test('doses that were on time do not speak for a gap across ROSC', () => {
+  const events = inOrder(each('EPI', 60_000, 270_000), event(280_000, 'ROSC'), event(290_000, 'REARREST'));
+  const onTime = 'Doses from 1:00 to 4:30 were 3:30 apart within an arrest; target every 3:00–5:00.';
+  expect(detailOf(run({ events, endMs: 1_470_000 }), 'EPI_INTERVAL')).toBe(
+    `${onTime} The 20:00 from the dose at 4:30 to End spans a ROSC and is not graded.`,
+  );
+  expect(detailOf(run({ events: [...events, event(300_000, 'EPI')] }), 'EPI_INTERVAL')).toBe(
+    `${onTime} The 0:30 from the dose at 4:30 to the next spans a ROSC and is not graded.`,
+  );
 });

@@ -64,8 +64,9 @@ test('an event whose stalled write lands after its Undo stays undone', async () 
   const app = await startedApp();
   const release = app.storage.stall();
   app.logEvent('EPI');
-  await app.wait(STALL_MS + 500);
+  await app.wait(1000);
   app.undo();
+  await app.wait(STALL_MS);
   release();
   await app.wait(1000);
   expect((await app.killAndReopen()).logged()).toEqual([]);

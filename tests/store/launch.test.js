@@ -29,9 +29,9 @@ test('it returns after an update, and a session that was live is restored behind
 test('a row of the list reads no taps and no events', async () => {
   const app = await startedApp();
   await app.tap(4);
-  app.logEvent('LEADER');
+  app.logEvent('COACH');
   const { id } = await app.end();
   const storage = createMemoryStorage(app.records());
   storage.failsToRead = (key) => /^(taps|events):/.test(key);
-  expect(await (await openApp(storage)).row(id)).toMatchObject({ ccf: 1, critical: 1, caution: 1 });
+  expect(await (await openApp(storage)).row(id)).toMatchObject({ ccf: 1, critical: 1, caution: 2 });
 });

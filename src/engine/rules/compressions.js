@@ -8,26 +8,25 @@ import { interruptionNote, notAssessed, targetSentence } from './shared.js';
 
 const NO_TAPS = 'No compressions were tapped.';
 
+const awayIn = (pauses, interruptions) => sum(pauses, (pause) => overlap(interruptions, pause));
+
 export const ccf = {
   id: 'CCF',
   title: 'Compression fraction',
   basis: 'AHA: at least 60 %, with 80 % as its consensus target',
-  targets: ['ccfMet', 'ccfCaution'],
+  targets: ['ccfMet', 'ccfCaution', 'pauseThresholdMs'],
   judge({ settings, interruptions }, { ccf: value, activeMs, pauseMs, pausesByLength, firstTapMs }) {
     if (value === null)
       return notAssessed(firstTapMs === null ? NO_TAPS : 'No time passed after the first tap.');
-    const note = interruptionNote(
-      sum(pausesByLength, (pause) => overlap(interruptions, pause)),
-      (awayMs) => {
-        const without = fractionOf(activeMs, pauseMs - awayMs);
-        return without === null ? 'nothing was measured' : `${percent(without, settings)} %`;
-      },
-    );
+    const note = interruptionNote(awayIn(pausesByLength, interruptions), (awayMs) => {
+      const without = fractionOf(activeMs, pauseMs - awayMs);
+      return without === null ? 'nothing was measured' : `${percent(without, settings)} %`;
+    });
     const level = gradeCcf(value, settings);
     return {
       level,
       detail:
-        `CCF ${percent(value, settings)} %: ${clock(activeMs)} compressing and ${clock(pauseMs)} paused. ` +
+        `CCF ${percent(value, settings)} %: about ${clock(activeMs)} compressing and ${clock(pauseMs)} paused. ` +
         targetSentence(
           level,
           `at least ${targetPercent(settings.ccfMet)} %`,
@@ -67,7 +66,7 @@ export const longestPause = {
   id: 'LONGEST_PAUSE',
   title: 'Longest pause',
   basis: 'AHA: keep pauses within 10 s. The 20 s step is this app’s own',
-  targets: [],
+  targets: ['pauseThresholdMs'],
   judge({ settings, interruptions }, { pausesByLength, firstTapMs }) {
     if (firstTapMs === null) return notAssessed(NO_TAPS);
     const [longest] = pausesByLength;
@@ -83,14 +82,16 @@ export const longestPause = {
     }
     const tooLong = pausesByLength.filter((pause) => lengthOf(pause) > PAUSE_MET_MS);
     const others = tooLong.length > 1 ? ` ${counted(tooLong.length, 'pause')} ran over the target.` : '';
-    const note = interruptionNote(overlap(interruptions, longest), () => {
+    const moments = tooLong.length > 0 ? tooLong : [longest];
+    const note = interruptionNote(awayIn(moments, interruptions), () => {
       const lengths = pausesByLength.map((pause) => lengthOf(pause) - overlap(interruptions, pause));
-      return `the longest is ${seconds(Math.max(...lengths))}`;
+      const over = others && ` and ${lengths.filter((ms) => ms > PAUSE_MET_MS).length} ran over`;
+      return `the longest is ${seconds(Math.max(...lengths))}${over}`;
     });
     return {
       level,
       detail: `Hands off for ${seconds(lengthOf(longest))} from ${clock(longest.startMs)}. ${target}${others}${note}`,
-      moments: tooLong.length > 0 ? tooLong : [longest],
+      moments,
     };
   },
 };

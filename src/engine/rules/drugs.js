@@ -29,7 +29,7 @@ export const epiInterval = {
   title: 'Epinephrine interval',
   basis: 'AHA, ERC: every 3–5 min',
   targets: ['epiMinSec', 'epiMaxSec'],
-  judge(session, { doses, openEpiGaps }) {
+  judge(session, { doses, openEpiGaps, epiGapsAcrossRosc }) {
     if (doses.length === 0) return notAssessed('No epinephrine was logged.');
     const { settings } = session;
     const maxMs = settings.epiMaxSec * 1000;
@@ -61,7 +61,16 @@ export const epiInterval = {
       );
     if (mistimed.length + neverGiven.length > 0) return [...mistimed, ...neverGiven];
 
-    if (gaps.length === 0) return notAssessed('No arrest had a second dose, and none was overdue.');
+    const ungraded = epiGapsAcrossRosc
+      .map(
+        (gap) =>
+          ` The ${shown(gap)} from the dose at ${clock(gap.startMs)} to ${gap.closedBy} spans a ROSC and is not graded.`,
+      )
+      .join('');
+    if (gaps.length === 0)
+      return notAssessed(
+        `No arrest had a second dose, or lasted over ${clock(maxMs)} after a dose given in it.${ungraded}`,
+      );
     const byLength = [...gaps].sort((a, b) => lengthOf(a) - lengthOf(b));
     const range = [...new Set([byLength[0], byLength.at(-1)].map(shown))].join(' to ');
     const interrupted = gaps.filter((gap) => overlap(session.interruptions, gap) > 0);
@@ -71,8 +80,8 @@ export const epiInterval = {
     return {
       level: 'MET',
       detail:
-        `${doses.length} doses from ${clock(doses[0].t)} to ${clock(doses.at(-1).t)} were ${range} apart; ` +
-        `${target}${notes.join('')}`,
+        `Doses from ${clock(gaps[0].startMs)} to ${clock(gaps.at(-1).endMs)} were ${range} apart` +
+        `${ungraded && ' within an arrest'}; ${target}${notes.join('')}${ungraded}`,
       moments: gaps,
     };
   },

@@ -27,7 +27,7 @@ export function judgeDeadline(session, { type, limitMs, missedLevel, done, notDo
   const first = session.events.find((event) => event.type === type);
   const target = `target within ${clock(limitMs)} of Start.`;
   if (!first) {
-    const awayMs = overlap(session.interruptions, { startMs: 0, endMs: Math.min(limitMs, session.endMs) });
+    const awayMs = overlap(session.interruptions, { startMs: 0, endMs: session.endMs });
     const note = interruptionNote(awayMs, () => `none was logged in ${clock(session.endMs - awayMs)}`);
     return {
       level: missedLevel,
