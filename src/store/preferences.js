@@ -8,6 +8,9 @@ export function createPreferences({ archive, clock, appVersion }) {
   return createStore((set, get) => ({
     settings: { ...DEFAULT_SETTINGS, disclaimerAcceptedAt: null, disclaimerVersion: null },
 
+    /** What has been typed in Settings and not saved. It is kept here because a session takes that screen down. */
+    draft: null,
+
     hasAccepted: () => get().settings.disclaimerVersion === appVersion,
 
     /** The targets that a new session copies. */

@@ -11,7 +11,7 @@ import Row from '../../components/Row.js';
 import Words from '../../components/Words.js';
 import { readTargets, TARGET_KEYS, unitOf, writeTarget } from '../../i18n/targetFields.js';
 import { TEXT } from '../../i18n/text.js';
-import { preferences, useSaving } from '../../store/index.js';
+import { preferences, usePreferences, useSaving } from '../../store/index.js';
 import { DEFAULT_SETTINGS } from '../../store/preferences.js';
 import DeleteAll from './components/DeleteAll.js';
 import HapticsSwitch from './components/HapticsSwitch.js';
@@ -34,13 +34,15 @@ const formOf = (settings) => ({
 });
 
 export default function PreferencesScreen() {
-  const [form, setForm] = useState(() => formOf(preferences.getState().settings));
+  const draft = usePreferences((state) => state.draft);
+  const saved = usePreferences((state) => state.settings);
+  const form = draft ?? formOf(saved);
   const [errors, setErrors] = useState({});
-  const [status, setStatus] = useState(null);
+  const [status, setStatus] = useState(draft && 'unsaved');
   const isFailing = useSaving(({ failing }) => failing.includes('settings'));
 
   function change(changes) {
-    setForm({ ...form, ...changes });
+    preferences.setState({ draft: { ...form, ...changes } });
     setErrors(Object.fromEntries(Object.entries(errors).filter(([key]) => !(key in changes))));
     setStatus('unsaved');
   }
@@ -49,9 +51,8 @@ export default function PreferencesScreen() {
     const read = readTargets(form);
     setErrors(read.errors);
     if (Object.keys(read.errors).length > 0) return setStatus('blocked');
-    const settings = { ...read.targets, haptics: form.haptics };
-    setForm(formOf(settings));
-    await preferences.getState().save(settings);
+    preferences.setState({ draft: null });
+    await preferences.getState().save({ ...read.targets, haptics: form.haptics });
     setStatus('saved');
   }
 
