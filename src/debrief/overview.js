@@ -14,6 +14,12 @@ export const ccfText = (ccf, settings) =>
 
 export const scenarioText = ({ scenario, group }) => `${TEXT.scenario[scenario]} · ${TEXT.group[group]}`;
 
+/** A count of none takes no colour. */
+export const countChip = (level, count) => ({
+  level: count > 0 ? level : undefined,
+  text: `${count} ${TEXT.level[level]}`,
+});
+
 export function overviewOf(session, score) {
   const { settings, interruptions } = session;
   const { ccf, meanRate, flags, firstTapMs } = score;
@@ -53,7 +59,7 @@ export function overviewOf(session, score) {
       metric('firstShock', first(score.shocks, FIRST_SHOCK_MS), 'FIRST_SHOCK'),
       metric('firstEpi', first(score.doses, FIRST_EPI_MS), 'FIRST_EPI'),
     ],
-    counts: LEVELS.map((level) => ({ level, text: `${countLevel(flags, level)} ${TEXT.level[level]}` })),
+    counts: LEVELS.map((level) => countChip(level, countLevel(flags, level))),
     takeaways: [
       flags[0].level === 'MET'
         ? { level: 'MET', title: debrief.fixFirst, text: debrief.nothingToFix }

@@ -4,14 +4,10 @@ import LevelChip from '../../../components/LevelChip.js';
 import Panel from '../../../components/Panel.js';
 import Row from '../../../components/Row.js';
 import Words from '../../../components/Words.js';
-import { ccfText, scenarioText } from '../../../debrief/overview.js';
+import { ccfText, countChip, scenarioText } from '../../../debrief/overview.js';
 import { gradeCcf } from '../../../engine/grades.js';
 import { dateAndTime } from '../../../i18n/dates.js';
 import { TEXT } from '../../../i18n/text.js';
-
-const countChip = (level, count) => (
-  <LevelChip level={count > 0 ? level : undefined} text={`${count} ${TEXT.level[level]}`} />
-);
 
 export default function RowFace({ error, ...row }) {
   const { label, startedAt, settings, ccf, critical, caution } = row;
@@ -31,8 +27,8 @@ export default function RowFace({ error, ...row }) {
       ) : (
         <Row gap={6} style={styles.chips}>
           <LevelChip level={gradeCcf(ccf, settings)} text={`${TEXT.live.ccf} ${ccfText(ccf, settings)}`} />
-          {countChip('CRITICAL', critical)}
-          {countChip('CAUTION', caution)}
+          <LevelChip {...countChip('CRITICAL', critical)} />
+          <LevelChip {...countChip('CAUTION', caution)} />
         </Row>
       )}
     </Panel>

@@ -29,7 +29,7 @@ function Overview({ session, score }) {
       <Panel style={styles.panel}>
         <Row gap={6} style={styles.wrap}>
           {counts.map(({ level, text }) => (
-            <LevelChip key={level} level={level} text={text} />
+            <LevelChip key={text} level={level} text={text} />
           ))}
         </Row>
         {takeaways.map(({ title, text, level }) => (
