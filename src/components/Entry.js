@@ -1,13 +1,13 @@
 // A text field with its label above, and its hint or error below.
 import { StyleSheet, TextInput, View } from 'react-native';
-import { BORDER, FIXED_TEXT_GROWTH, TOUCH_SIZE } from '../constants/layout.js';
+import { BORDER, TOUCH_SIZE } from '../constants/layout.js';
 import useColours from '../hooks/useColours.js';
 import useFixedLayout from '../hooks/useFixedLayout.js';
 import Words from './Words.js';
 
 export default function Entry({ label, hint, error, errorID, style, ...props }) {
   const colours = useColours();
-  const isFixed = useFixedLayout();
+  const fixed = useFixedLayout();
   return (
     <View style={[styles.entry, style]}>
       <Words kind="label" tone="inkSoft">
@@ -19,7 +19,7 @@ export default function Entry({ label, hint, error, errorID, style, ...props }) 
         autoComplete="off"
         autoCorrect={false}
         returnKeyType="done"
-        maxFontSizeMultiplier={isFixed ? FIXED_TEXT_GROWTH : undefined}
+        maxFontSizeMultiplier={fixed?.textGrowth}
         placeholderTextColor={colours.inkFaint}
         style={[
           styles.input,

@@ -1,23 +1,25 @@
 // All text. `kind` picks the type style and `tone` the palette colour.
 import { StyleSheet, Text } from 'react-native';
-import { FIXED_TEXT_GROWTH } from '../constants/layout.js';
 import useColours from '../hooks/useColours.js';
 import useFixedLayout from '../hooks/useFixedLayout.js';
 
 const HEADING_LEVELS = { page: 1, title: 2 };
 
+/** Done by hand because on Android `maxFontSizeMultiplier` caps the font but not its line height. */
+function grown(look, growth) {
+  const { fontSize, lineHeight } = StyleSheet.flatten(look);
+  return [look, { fontSize: fontSize * growth, lineHeight: lineHeight && lineHeight * growth }];
+}
+
 export default function Words({ kind = 'body', tone = 'ink', style, ...props }) {
   const colours = useColours();
-  const isFixed = useFixedLayout();
+  const fixed = useFixedLayout();
+  const look = [styles[kind], { color: colours[tone] }, style];
   return (
     <Text
       {...(HEADING_LEVELS[kind] && { role: 'heading', 'aria-level': HEADING_LEVELS[kind] })}
-      {...(isFixed && {
-        maxFontSizeMultiplier: FIXED_TEXT_GROWTH,
-        numberOfLines: 1,
-        adjustsFontSizeToFit: true,
-      })}
-      style={[styles[kind], { color: colours[tone] }, style]}
+      {...(fixed && { allowFontScaling: false, numberOfLines: 1, adjustsFontSizeToFit: true })}
+      style={fixed?.textGrowth > 1 ? grown(look, fixed.textGrowth) : look}
       {...props}
     />
   );

@@ -1,7 +1,8 @@
-// True on the screens of a running session, where text may barely grow and controls answer at touch-down.
+// On the screens of a running session, text may barely grow and controls answer at touch-down.
+// There this gives `{ textGrowth }`, and elsewhere null.
 import { createContext, useContext } from 'react';
 
-export const FixedLayoutContext = createContext(false);
+export const FixedLayoutContext = createContext(null);
 
 export default function useFixedLayout() {
   return useContext(FixedLayoutContext);

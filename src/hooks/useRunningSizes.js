@@ -1,5 +1,5 @@
 // The sizes on Live and Post-ROSC. They come from the window alone, so nothing that happens in a session moves them.
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   COUNTER_HEIGHT,
   GAP,
@@ -8,11 +8,15 @@ import {
   TOTALS_HEIGHT,
   TOUCH_SIZE,
 } from '../constants/layout.js';
+import useFrame from './useFrame';
 
 const SIDE_PADDING = 8;
+/** No phone is this short in portrait. A browser window that is, scrolls. */
+const LEAST_HEIGHT = 550;
 
 export default function useRunningSizes() {
-  const { width, height } = useSafeAreaFrame();
+  const frame = useFrame();
+  const height = Math.max(frame.height, LEAST_HEIGHT);
   const insets = useSafeAreaInsets();
 
   const isRoomy = height >= 760;
@@ -26,8 +30,8 @@ export default function useRunningSizes() {
   const belowFigures = topHeight - figureHeight - GAP;
 
   return {
-    width: Math.min(width, PAGE_WIDTH) - 2 * SIDE_PADDING,
-    ...{ isRoomy, figureHeight, paddingTop, paddingBottom, bottomHeight, gridHeight },
+    width: Math.min(frame.width, PAGE_WIDTH) - 2 * SIDE_PADDING,
+    ...{ height, isRoomy, figureHeight, paddingTop, paddingBottom, bottomHeight, gridHeight },
     // A sheet ends below the banners, below the figures or at the top, so it never cuts through a number.
     sheetHeights: [belowFigures - TOTALS_HEIGHT - COUNTER_HEIGHT - 2 * GAP, belowFigures, topHeight],
   };

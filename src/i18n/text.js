@@ -114,18 +114,20 @@ export const TEXT = {
       LIDO: 'Lido',
       END: 'End',
     },
-    gridLabel: (name, count) => (count > 0 ? `${name}, ${count} so far` : name),
+    gridLabel: (name, count, alert) =>
+      [name, count > 0 && `${count} so far`, alert].filter(Boolean).join(', '),
     compress: 'Compression',
     compressing: 'COMPRESSING',
     pausedFor: (time) => `PAUSED ${time}`,
     waiting: 'TAP TO BEGIN',
     compressHint: 'One tap for each compression',
     undo: 'Undo',
+    undoOf: (name) => `Undo ${name}`,
     close: 'Close',
   },
 
   sheets: {
-    rhythm: 'Rhythm at this check',
+    rhythm: 'Rhythm found',
     causes: 'Hs and Ts',
     shock: 'Shock energy',
     joules: 'Joules',

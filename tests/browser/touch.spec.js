@@ -65,6 +65,34 @@ test('Undo works at 4.9 s and is gone at 5.1 s', async ({ live: app, page }) => 
   expect(await typesLogged(page)).toEqual(['COACH']);
 });
 
+test('Undo in a sheet names the event that it takes back', async ({ live: app, page }) => {
+  await app.touch('log-EPI', 'log-HT');
+  await expect(app.id('undo')).toContainText('Undo Epi');
+  await app.touch('cause-HYPOXIA');
+  await expect(app.id('undo')).toContainText('Undo H&T');
+  await app.touch('undo');
+  await expect(app.id('cause-HYPOXIA')).toContainText('Not considered');
+  expect(await typesLogged(page)).toEqual(['EPI']);
+});
+
+test('what is due shows on its key while a sheet covers the banner', async ({ live: app }) => {
+  await app.touch('log-EPI', 'log-HT');
+  await app.wait(300_000);
+  await expect(app.id('log-EPI')).toHaveAccessibleName('Epinephrine, 1 so far, Epi overdue');
+  await expect(app.id('log-EPI')).toHaveCSS('background-color', 'rgb(255, 235, 238)');
+  await expect(app.id('log-CHECK')).toHaveCSS('background-color', 'rgb(255, 243, 224)');
+});
+
+test('Live follows the window, and can be ended in one that is too short', async ({ live: app, page }) => {
+  await page.setViewportSize(SMALL);
+  for (const control of ['compress', 'log-LEADER', 'log-END'])
+    await expect(app.id(control)).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(app.id('compress')).toHaveCSS('width', '624px');
+  await app.end();
+  expect((await storedSession(page)).endMs).toBe(1000);
+});
+
 test('an early dose is cautioned at once, and ROSC can be undone from Post-ROSC', async ({
   live: app,
   page,

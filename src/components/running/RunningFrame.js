@@ -1,7 +1,7 @@
 // The frame of Live and Post-ROSC: a top that dialogs may cover, a row of controls, and the bottom third.
-import { useEffect } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
-import { GAP, SECTION_GAP } from '../../constants/layout.js';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FIXED_TEXT_GROWTH, GAP, SECTION_GAP } from '../../constants/layout.js';
+import useAndroidBack from '../../hooks/useAndroidBack.js';
 import useColours from '../../hooks/useColours.js';
 import { FixedLayoutContext } from '../../hooks/useFixedLayout.js';
 import useRunningSizes from '../../hooks/useRunningSizes.js';
@@ -9,25 +9,17 @@ import { running, useRunning } from '../../store/index.js';
 import RunningQuestion from './RunningQuestion.js';
 import StayAwake from './StayAwake.js';
 
-/** Android's Back closes a sheet, and never leaves the session. */
-function holdBack() {
-  if (Platform.OS !== 'android') return undefined;
-  const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-    running.getState().closeSheet();
-    return true;
-  });
-  return () => subscription.remove();
-}
-
 export default function RunningFrame({ controls, bottom, children }) {
-  const { width, paddingTop, paddingBottom, bottomHeight } = useRunningSizes();
+  const { width, height, paddingTop, paddingBottom, bottomHeight } = useRunningSizes();
   const inForeground = useRunning((state) => state.inForeground);
-  useEffect(holdBack, []);
+  const textGrowth = Math.min(Math.max(useWindowDimensions().fontScale, 1), FIXED_TEXT_GROWTH);
+  // Back closes a sheet, and never leaves the session.
+  useAndroidBack(running.getState().closeSheet);
 
   return (
-    <FixedLayoutContext value>
+    <FixedLayoutContext value={{ textGrowth }}>
       <View style={[styles.screen, { backgroundColor: useColours().page }]}>
-        <View style={[styles.column, { width, paddingTop, paddingBottom }]}>
+        <View style={[styles.column, { width, height, paddingTop, paddingBottom }]}>
           <View style={styles.top}>
             {children}
             <RunningQuestion />
@@ -43,7 +35,7 @@ export default function RunningFrame({ controls, bottom, children }) {
 }
 
 const styles = StyleSheet.create({
-  screen: { height: '100%' },
-  column: { flex: 1, alignSelf: 'center', gap: SECTION_GAP },
+  screen: { height: '100%', ...Platform.select({ web: { overflowY: 'auto' } }) },
+  column: { alignSelf: 'center', gap: SECTION_GAP },
   top: { flex: 1, gap: GAP, overflow: 'hidden' },
 });

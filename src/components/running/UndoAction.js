@@ -1,13 +1,26 @@
-// Takes back the last event. It is only there while that can be done.
+// Takes back the last event. It is only there while that can be done. `isNamed` is for where nothing else names it.
+import { useDeferredValue } from 'react';
 import { TEXT } from '../../i18n/text.js';
 import { running, useRunning } from '../../store/index.js';
 import Action from '../Action.js';
 
-export default function UndoAction() {
-  const canUndo = useRunning((state) => state.undoable !== null);
+const { live } = TEXT;
+
+export default function UndoAction({ isNamed }) {
+  // It comes and goes just after the touch: a sheet's own handlers fail on a target that has already been removed.
+  const type = useDeferredValue(
+    useRunning((state) => state.undoable?.event.type),
+    null,
+  );
+  if (!type) return null;
+  const named = live.undoOf(live.grid[type] ?? TEXT.event[type]);
   return (
-    canUndo && (
-      <Action testID="undo" title={TEXT.live.undo} icon="arrow-undo" onPress={running.getState().undo} />
-    )
+    <Action
+      testID="undo"
+      title={isNamed ? named : live.undo}
+      label={named}
+      icon="arrow-undo"
+      onPress={running.getState().undo}
+    />
   );
 }

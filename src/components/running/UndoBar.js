@@ -5,7 +5,6 @@ import { lookOf } from '../../constants/palette.js';
 import useColours from '../../hooks/useColours.js';
 import useLogLines from '../../hooks/useLogLines.js';
 import { useRunning } from '../../store/index.js';
-import Deferred from '../Deferred.js';
 import Glyph from '../Glyph.js';
 import Row from '../Row.js';
 import Words from '../Words.js';
@@ -32,9 +31,7 @@ export default function UndoBar() {
           </Words>
         )}
       </View>
-      <Deferred>
-        <UndoAction />
-      </Deferred>
+      <UndoAction />
     </Row>
   );
 }

@@ -7,6 +7,7 @@ import DeleteQuestion from '../../components/DeleteQuestion.js';
 import Notice from '../../components/Notice.js';
 import Page from '../../components/Page.js';
 import { PLACES } from '../../constants/places.js';
+import useAndroidBack from '../../hooks/useAndroidBack.js';
 import { TEXT } from '../../i18n/text.js';
 import { history } from '../../store/index.js';
 import Evidence from './components/Evidence.js';
@@ -22,6 +23,8 @@ export default function ScorecardScreen({ route, navigation }) {
   const { exportReport, failure } = useExport(scored);
   const [isAsking, setAsking] = useState(false);
   const toList = () => navigation.popTo(PLACES.history);
+  // Just after End there is no list beneath this screen for Back to find.
+  useAndroidBack(toList);
 
   return (
     <Page

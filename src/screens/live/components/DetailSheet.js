@@ -54,7 +54,7 @@ export default function DetailSheet() {
               <Words kind="title" style={styles.title}>
                 {title}
               </Words>
-              <UndoAction />
+              <UndoAction isNamed />
               <Action
                 testID="sheet-close"
                 label={TEXT.live.close}

@@ -4,6 +4,7 @@ import Glyph from '../../../components/Glyph.js';
 import Row from '../../../components/Row.js';
 import Words from '../../../components/Words.js';
 import { BORDER, COUNTER_HEIGHT } from '../../../constants/layout.js';
+import { alertFor } from '../../../engine/live.js';
 import useColours from '../../../hooks/useColours.js';
 import useReading from '../../../hooks/useReading.js';
 import { clock } from '../../../i18n/figures.js';
@@ -14,9 +15,9 @@ const OVERDUE = { fill: 'danger', ink: 'onFill', icon: 'alert-circle' };
 
 export default function SinceCounter({ type }) {
   const colours = useColours();
-  const [time, alert] = useReading(({ since, alerts }) => [
-    since[type] === null ? TEXT.none : clock(since[type]),
-    alerts.find((id) => id.startsWith(type)),
+  const [time, alert] = useReading((reading) => [
+    reading.since[type] === null ? TEXT.none : clock(reading.since[type]),
+    alertFor(type, reading),
   ]);
   const { fill, ink, icon } = alert === 'EPI_OVERDUE' ? OVERDUE : DUE;
 
