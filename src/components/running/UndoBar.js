@@ -1,4 +1,5 @@
 // The toast that confirms the last event and offers Undo.
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '../../constants/layout.js';
 import { lookOf } from '../../constants/palette.js';
@@ -14,7 +15,8 @@ export default function UndoBar() {
   const colours = useColours();
   // An open sheet has Undo in its own header.
   const event = useRunning((state) => (state.sheet ? undefined : state.undoable?.event));
-  const line = useLogLines().find((each) => event && each.event === event);
+  // The pressed look and the haptic tap answer the touch. This follows them, in slices.
+  const line = useDeferredValue(useLogLines().find((each) => event && each.event === event));
   if (!line) return null;
 
   const { ink, fill, icon } = lookOf(line.caution ? 'CAUTION' : 'MET');

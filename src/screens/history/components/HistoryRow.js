@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import Action from '../../../components/Action.js';
 import Control from '../../../components/Control.js';
+import Deferred from '../../../components/Deferred.js';
 import { TEXT } from '../../../i18n/text.js';
 import { history, useHistory } from '../../../store/index.js';
 import RowFace from './RowFace.js';
@@ -32,14 +33,18 @@ function HistoryRow({ id, onOpen, onDelete }) {
       onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
       onSwipeableClose={() => (isSwiped.current = false)}
       renderRightActions={() => (
-        <Action
-          testID="session-delete"
-          title={TEXT.delete}
-          icon="trash-outline"
-          look="destructive"
-          onPress={askToDelete}
-          style={styles.delete}
-        />
+        <View style={styles.behind}>
+          <Deferred>
+            <Action
+              testID="session-delete"
+              title={TEXT.delete}
+              icon="trash-outline"
+              look="destructive"
+              onPress={askToDelete}
+              style={styles.delete}
+            />
+          </Deferred>
+        </View>
       )}
     >
       <Control
@@ -58,5 +63,6 @@ export default memo(HistoryRow);
 
 const styles = StyleSheet.create({
   unread: { height: 100 },
-  delete: { width: 104, marginLeft: 8, borderRadius: 14 },
+  behind: { width: 112, paddingLeft: 8 },
+  delete: { flex: 1, borderRadius: 14 },
 });

@@ -10,7 +10,7 @@ import { TEXT } from '../../../i18n/text.js';
 import NewestLines from './NewestLines.js';
 
 export default function EventList() {
-  // The toast confirms a touch at once, so the list can follow in slices that leave room for the next tap.
+  // The list follows a touch in slices that leave room for the next tap.
   const lines = useDeferredValue(useLogLines());
   return (
     <Panel style={styles.panel}>

@@ -1,4 +1,5 @@
 // The mini timeline: compressions against pauses over the last two minutes.
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Drawing from '../../../components/Drawing.js';
 import { compressionBar, timeScale } from '../../../debrief/shapes.js';
@@ -13,8 +14,8 @@ const HEIGHT = 16;
 
 export default function RecentStrip() {
   const { width } = useRunningSizes();
-  const segments = useRunning((state) => state.strip);
-  const endMs = useReading(({ elapsedMs }) => Math.max(elapsedMs, STRIP_MS));
+  const segments = useDeferredValue(useRunning((state) => state.strip));
+  const endMs = useDeferredValue(useReading(({ elapsedMs }) => Math.max(elapsedMs, STRIP_MS)));
   const shapes = compressionBar(
     segments,
     timeScale({ startMs: endMs - STRIP_MS, endMs }, 0, width),
