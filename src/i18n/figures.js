@@ -17,7 +17,12 @@ export function clockAgainst(ms, limitMs) {
 export const seconds = (ms) => `${(Math.ceil(ms / 100) / 10).toFixed(1)} s`;
 
 /** An absence's length, which is known to about a second. */
-export const roughly = (ms) => (ms < 119_500 ? `${Math.round(ms / 1000)} s` : `${clock(ms + 500)} min`);
+export function roughly(ms) {
+  const whole = Math.round(ms / 1000);
+  if (whole < 120) return `${whole} s`;
+  const minutes = `${Math.floor(whole / 60)} min`;
+  return whole % 60 === 0 ? minutes : `${minutes} ${whole % 60} s`;
+}
 
 /** A CCF target in per cent, without its unit. Targets come in steps of 0.1 %. */
 export const targetPercent = (fraction) => Math.round(fraction * 1000) / 10;

@@ -145,7 +145,7 @@ test('what was never logged gives the whole absence, and the session without it'
   const result = run({ interruptions: [{ startMs: 30_000, endMs: 630_000 }], endMs: 660_000 });
   for (const ruleId of ['FIRST_SHOCK', 'LEADER']) {
     expect(detailOf(result, ruleId)).toContain(
-      'for 10:00 min of this time. Without that, none was logged in 1:00.',
+      'for 10 min of this time. Without that, none was logged in 1:00.',
     );
   }
 });
