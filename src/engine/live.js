@@ -28,6 +28,8 @@ function alertSpans({ EPI, CHECK, SWITCH }, { epiMinSec, epiMaxSec, cycleSec, ro
 /** The alert in a reading that logging an event of this type would clear, if there is one. */
 export const alertFor = (type, { alerts }) => alerts.find((id) => id.startsWith(type));
 
+export const alertLevel = (id) => (id === 'EPI_OVERDUE' ? 'CRITICAL' : 'CAUTION');
+
 /** `track` and `events` must hold nothing later than `now`. */
 export function readLive({ events, settings }, track, now) {
   const arrest = track.arrests[track.arrests.length - 1];

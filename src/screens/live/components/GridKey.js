@@ -8,7 +8,7 @@ import Words from '../../../components/Words.js';
 import { BORDER } from '../../../constants/layout.js';
 import { groundOf, lookOf } from '../../../constants/palette.js';
 import { ofType } from '../../../engine/arrests.js';
-import { alertFor } from '../../../engine/live.js';
+import { alertFor, alertLevel } from '../../../engine/live.js';
 import useColours from '../../../hooks/useColours.js';
 import useReading from '../../../hooks/useReading.js';
 import { TEXT } from '../../../i18n/text.js';
@@ -34,7 +34,7 @@ export default function GridKey({ type }) {
     COUNTED.includes(type) ? ofType(events, type).length : 0,
     alertFor(type, reading),
   ]);
-  const level = alert && (alert === 'EPI_OVERDUE' ? 'CRITICAL' : 'CAUTION');
+  const level = alert && alertLevel(alert);
   const ink = level && lookOf(level).ink;
   const { askToEnd, logEvent } = running.getState();
   const isEnd = type === 'END';

@@ -4,14 +4,16 @@ import Glyph from '../../../components/Glyph.js';
 import Row from '../../../components/Row.js';
 import Words from '../../../components/Words.js';
 import { BORDER, COUNTER_HEIGHT } from '../../../constants/layout.js';
-import { alertFor } from '../../../engine/live.js';
+import { alertFor, alertLevel } from '../../../engine/live.js';
 import useColours from '../../../hooks/useColours.js';
 import useReading from '../../../hooks/useReading.js';
 import { clock } from '../../../i18n/figures.js';
 import { TEXT } from '../../../i18n/text.js';
 
-const DUE = { fill: 'warn', ink: 'card', icon: 'alarm' };
-const OVERDUE = { fill: 'danger', ink: 'onFill', icon: 'alert-circle' };
+const BANNERS = {
+  CAUTION: { fill: 'warn', ink: 'card', icon: 'alarm' },
+  CRITICAL: { fill: 'danger', ink: 'onFill', icon: 'alert-circle' },
+};
 
 export default function SinceCounter({ type }) {
   const colours = useColours();
@@ -19,7 +21,7 @@ export default function SinceCounter({ type }) {
     reading.since[type] === null ? TEXT.none : clock(reading.since[type]),
     alertFor(type, reading),
   ]);
-  const { fill, ink, icon } = alert === 'EPI_OVERDUE' ? OVERDUE : DUE;
+  const { fill, ink, icon } = BANNERS[alertLevel(alert)];
 
   return (
     <View
